@@ -1,0 +1,13 @@
+import { v5 as createUuidV5 } from 'uuid';
+
+import { toWordForm } from '@/lib/spanish/tokenize';
+
+import type { WordSense } from './savedWord';
+
+/** Derives a saved word's id, so that every phone of one learner computes the same one. */
+export function deriveWordId(
+  userId: string,
+  { lemma, partOfSpeech, gender }: Pick<WordSense, 'lemma' | 'partOfSpeech' | 'gender'>,
+): string {
+  return createUuidV5([toWordForm(lemma), partOfSpeech, gender ?? ''].join('|'), userId);
+}
