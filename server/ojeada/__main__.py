@@ -1,0 +1,3 @@
+from ojeada.cli import commands
+
+commands(prog_name="python -m ojeada")

@@ -1,0 +1,8 @@
+"""Production entry point: `uvicorn ojeada.main:app`."""
+
+from ojeada.application import create_app
+from ojeada.context import create_production_services
+from ojeada.settings import Settings, load_settings
+
+settings = load_settings(Settings)
+app = create_app(settings, create_production_services(settings))

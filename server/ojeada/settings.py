@@ -1,0 +1,72 @@
+"""Configuration from the environment or server/.env. See docs/configuration.md."""
+
+from pathlib import Path
+from typing import Any, Literal, TypeVar
+
+from pydantic import Field, SecretStr, ValidationError
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+from ojeada.enums import VoiceId
+
+SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
+
+HTTP_URL_PATTERN = r"^https?://"
+
+
+class DatabaseSettings(BaseSettings):
+    model_config = SettingsConfigDict(
+        env_file=SERVER_DIRECTORY / ".env", env_ignore_empty=True, extra="ignore"
+    )
+
+    database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
+
+
+class Settings(DatabaseSettings):
+    jwt_secret: SecretStr = Field(min_length=32)
+    media_directory: Path = SERVER_DIRECTORY / ".data" / "media"
+
+    llm_base_url: str = Field(pattern=HTTP_URL_PATTERN)
+    llm_api_key: SecretStr
+    llm_model: str
+    llm_timeout_seconds: float = Field(default=45, gt=0)
+
+    speech_base_url: str | None = Field(default=None, pattern=HTTP_URL_PATTERN)
+    speech_api_key: SecretStr | None = None
+    speech_model: str = "tts-1"
+    speech_voices: dict[VoiceId, str] = Field(
+        default={
+            VoiceId.LUCIA: "nova",
+            VoiceId.MATEO: "onyx",
+            VoiceId.VALENTINA: "shimmer",
+            VoiceId.DIEGO: "echo",
+        },
+        min_length=len(VoiceId),
+    )
+
+    smtp_host: str = "localhost"
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr = SecretStr("")
+    mail_from: str = "Ojeada <no-reply@localhost>"
+
+    sign_ups_per_hour: int = Field(default=30, gt=0)
+
+
+SettingsType = TypeVar("SettingsType", bound=BaseSettings)
+
+
+def load_settings(settings_type: type[SettingsType], **overrides: Any) -> SettingsType:
+    """Load `settings_type`, or exit with one line that names each missing or invalid variable."""
+    try:
+        return settings_type(**overrides)
+    except ValidationError as error:
+        problems = "; ".join(
+            f"{str(detail['loc'][0]).upper()} "
+            + ("is not set" if detail["type"] == "missing" else f"is invalid ({detail['msg']})")
+            for detail in error.errors()
+        )
+        raise SystemExit(
+            f"{problems}. Set the value in the environment or in server/.env "
+            "(see docs/configuration.md)."
+        ) from None

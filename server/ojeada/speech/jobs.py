@@ -1,0 +1,3 @@
+from ojeada.scheduler import IntervalJob
+
+JOBS: list[IntervalJob] = []
