@@ -15,8 +15,7 @@ export interface Plan {
 }
 
 export type PurchaseResult =
-  | { status: 'purchased'; receipt: string }
-  | { status: 'cancelled' | 'refused' };
+  { status: 'purchased'; receipt: string } | { status: 'cancelled' | 'refused' };
 
 /** The app store. Every method rejects while the store is unreachable. */
 export interface Billing {
@@ -46,8 +45,7 @@ export interface PickedPhoto {
 }
 
 export type PhotoPickResult =
-  | { status: 'picked'; photo: PickedPhoto }
-  | { status: 'cancelled' | 'denied' };
+  { status: 'picked'; photo: PickedPhoto } | { status: 'cancelled' | 'denied' };
 
 export interface PhotoPicker {
   isCameraDenied(): Promise<boolean>;
