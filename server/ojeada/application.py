@@ -3,6 +3,8 @@ from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 
+from ojeada.accounts.router import router as accounts_router
+from ojeada.body_limit import BodyLimitMiddleware
 from ojeada.context import AppContext, Services, create_context
 from ojeada.dictionary.router import router as dictionary_router
 from ojeada.errors import ErrorResponse, register_error_handlers
@@ -24,6 +26,7 @@ from ojeada.vocabulary.router import router as vocabulary_router
 
 ROUTERS = (
     health_router,
+    accounts_router,
     me_router,
     photos_router,
     lessons_router,
@@ -63,6 +66,7 @@ def create_routed_app() -> FastAPI:
         docs_url=None,
         redoc_url=None,
     )
+    app.add_middleware(BodyLimitMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

@@ -71,6 +71,10 @@ class InvalidInputError(ApiError):
     message = "That doesn't look right. Please check it and try again."
 
 
+# FastAPI reports a body that it cannot parse as 400; this API uses 422 for all invalid input.
+ERROR_TYPES_BY_HTTP_STATUS = {400: InvalidInputError, 413: PayloadTooLargeError}
+
+
 def describe_validation_error(error: RequestValidationError) -> str:
     """Name the first invalid field and the reason, without the submitted value."""
     detail = error.errors()[0]
@@ -92,6 +96,8 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_exception(_: Request, error: HTTPException) -> JSONResponse:
+        if error_type := ERROR_TYPES_BY_HTTP_STATUS.get(error.status_code):
+            return error_type(error.detail).to_response()
         body = ErrorResponse(code=HTTPStatus(error.status_code).name.lower(), message=error.detail)
         return JSONResponse(body.model_dump(), error.status_code, error.headers)
 

@@ -4,6 +4,9 @@ import asyncio
 
 from passlib.context import CryptContext
 
+MIN_PASSWORD_LENGTH = 8
+MAX_PASSWORD_LENGTH = 128
+
 # OWASP's recommended Argon2id parameters: 19 MiB, two passes, one lane.
 password_context = CryptContext(
     schemes=["argon2"], argon2__memory_cost=19 * 1024, argon2__rounds=2, argon2__parallelism=1

@@ -1,9 +1,26 @@
 from uuid import UUID
 
+from sqlalchemy.exc import IntegrityError
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from ojeada.accounts.limits import SIGN_IN_LIMIT
 from ojeada.accounts.models import User
+from ojeada.accounts.passwords import hash_password, verify_password
+from ojeada.accounts.tokens import revoke_all_tokens
+from ojeada.clock import get_current_time
+from ojeada.errors import ConflictError, UnauthorizedError
+from ojeada.rate_limits.service import clear_attempts, count_attempts
+
+
+class EmailTakenError(ConflictError):
+    code = "email_taken"
+    message = "There's already an account with this email. Try signing in."
+
+
+class InvalidCredentialsError(UnauthorizedError):
+    code = "invalid_credentials"
+    message = "That email and password don't match."
 
 
 async def find_user_by_email(session: AsyncSession, email: str) -> User | None:
@@ -15,3 +32,34 @@ async def lock_user(session: AsyncSession, user_id: UUID) -> None:
     """Serialize check-then-write sequences of one user until the transaction ends."""
     # FOR NO KEY UPDATE does not block inserts of rows that reference the user.
     await session.exec(select(User.id).where(User.id == user_id).with_for_update(key_share=True))
+
+
+async def create_user(session: AsyncSession, email: str, password: str) -> User:
+    user = User(auth_subject=email, password_hash=await hash_password(password))
+    session.add(user)
+    try:
+        await session.flush()
+    except IntegrityError as error:
+        raise EmailTakenError from error
+    return user
+
+
+async def authenticate_user(session: AsyncSession, email: str, password: str) -> User:
+    """Return the user with these credentials, or raise InvalidCredentialsError or RateLimitError.
+
+    The attempt is committed before the check, so concurrent guesses cannot exceed the limit.
+    """
+    await count_attempts(session, SIGN_IN_LIMIT, email)
+    user = await find_user_by_email(session, email)
+    await session.commit()
+    is_match = await verify_password(password, user.password_hash if user else None)
+    if user is None or not is_match:
+        raise InvalidCredentialsError
+    await clear_attempts(session, SIGN_IN_LIMIT, email)
+    return user
+
+
+async def mark_user_deleted(session: AsyncSession, user: User) -> None:
+    """End access and free the email address. The deletion sweep removes the data."""
+    user.deleted_at = get_current_time()
+    await revoke_all_tokens(session, user)

@@ -13,18 +13,17 @@ class Tier(StrEnum):
 
 
 class Entitlement(SQLModel, table=True):
-    """A user without a row is free. A null `expires_at` never expires."""
+    """A user without a row is free."""
 
     user_id: UUID = Field(primary_key=True, foreign_key="user.id", ondelete="CASCADE")
     tier: Tier
-    expires_at: datetime | None
+    expires_at: datetime
     source: str
     updated_at: datetime = Field(default_factory=get_current_time)
 
     @property
     def effective_tier(self) -> Tier:
-        is_expired = self.expires_at is not None and self.expires_at <= get_current_time()
-        return Tier.FREE if is_expired else self.tier
+        return self.tier if self.expires_at > get_current_time() else Tier.FREE
 
 
 class Purchase(SQLModel, table=True):

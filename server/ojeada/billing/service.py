@@ -25,12 +25,12 @@ async def is_premium(session: AsyncSession, user: User) -> bool:
 
 
 async def grant_premium(
-    session: AsyncSession, user: User, source: str, expires_at: datetime | None
+    session: AsyncSession, user: User, source: str, expires_at: datetime
 ) -> Entitlement:
     """Make `user` premium until `expires_at`, unless their entitlement already lasts longer."""
     await lock_user(session, user.id)
     current = await find_entitlement(session, user)
-    if current and expires_at and (current.expires_at is None or current.expires_at >= expires_at):
+    if current and current.expires_at >= expires_at:
         return current
     return await session.merge(
         Entitlement(user_id=user.id, tier=Tier.PREMIUM, source=source, expires_at=expires_at)

@@ -29,7 +29,7 @@ async def record_activity(session: AsyncSession, user: User, occurred_at: dateti
 
 
 async def recompute_streak(session: AsyncSession, user: User) -> None:
-    statement = select(ActiveDate.local_date).where(ActiveDate.user_id == user.id)
+    statement = select(col(ActiveDate.local_date)).where(ActiveDate.user_id == user.id)
     active_dates = (await session.exec(statement)).all()
     run_lengths = measure_run_lengths(active_dates)
     await session.merge(
@@ -48,7 +48,7 @@ async def get_streak_summary(session: AsyncSession, user: User) -> StreakSummary
         return StreakSummary(current=0, longest=0, last_active_date=None, recent_active_dates=[])
     today = user.local_date
     recent_dates = await session.exec(
-        select(ActiveDate.local_date)
+        select(col(ActiveDate.local_date))
         .where(ActiveDate.user_id == user.id, ActiveDate.local_date > today - RECENT_PERIOD)
         .order_by(col(ActiveDate.local_date))
     )
