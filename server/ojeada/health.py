@@ -1,5 +1,6 @@
 from typing import Literal
 
+import asyncpg
 from fastapi import APIRouter
 from sqlalchemy.exc import DBAPIError
 from sqlmodel import literal, select
@@ -25,6 +26,6 @@ class DatabaseUnavailableError(ApiError):
 async def get_health(session: DatabaseSession) -> Health:
     try:
         await session.exec(select(literal(1)))
-    except (OSError, DBAPIError) as error:
+    except (OSError, asyncpg.PostgresError, DBAPIError) as error:
         raise DatabaseUnavailableError from error
     return Health(status="ok")

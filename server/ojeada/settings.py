@@ -4,7 +4,7 @@ from pathlib import Path
 from typing import Any, Literal, TypeVar
 
 from pydantic import Field, SecretStr, ValidationError
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic_settings import BaseSettings, SettingsConfigDict, SettingsError
 
 from ojeada.enums import VoiceId
 
@@ -60,6 +60,8 @@ def load_settings(settings_type: type[SettingsType], **overrides: Any) -> Settin
     """Load `settings_type`, or exit with one line that names each missing or invalid variable."""
     try:
         return settings_type(**overrides)
+    except SettingsError as error:
+        raise SystemExit(f"Invalid JSON: {error} (see docs/configuration.md).") from None
     except ValidationError as error:
         problems = "; ".join(
             f"{str(detail['loc'][0]).upper()} "

@@ -1,7 +1,7 @@
 """Initial schema."""
 
 import sqlalchemy as sa
-import sqlmodel
+import sqlmodel.sql.sqltypes
 from alembic import op
 
 revision: str = "0001"
@@ -55,7 +55,7 @@ def upgrade() -> None:
         "entitlement",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("tier", sa.Enum("FREE", "PREMIUM", name="tier"), nullable=False),
-        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.Column("source", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["user.id"], ondelete="CASCADE"),
@@ -168,6 +168,18 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "rate_limit_counter",
+        sa.Column("key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["user.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("key"),
+    )
+    op.create_index(
+        op.f("ix_rate_limit_counter_user_id"), "rate_limit_counter", ["user_id"], unique=False
+    )
+    op.create_table(
         "streak",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("current", sa.Integer(), nullable=False),
@@ -180,6 +192,8 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("streak")
+    op.drop_index(op.f("ix_rate_limit_counter_user_id"), table_name="rate_limit_counter")
+    op.drop_table("rate_limit_counter")
     op.drop_index("ix_quota_reservation_user_date", table_name="quota_reservation")
     op.drop_table("quota_reservation")
     op.drop_index(op.f("ix_purchase_user_id"), table_name="purchase")
