@@ -1,0 +1,135 @@
+"""The three concurrent model calls that write a lesson.
+
+Validators trim surplus items and reject only content that cannot be played or is unfair.
+"""
+
+import re
+from collections.abc import Sequence
+from typing import Self, TypeVar
+
+from pydantic import BaseModel, field_validator, model_validator
+
+from ojeada.lessons.tiles import split_tiles
+from ojeada.llm.task import ModelOutput, ModelTask, Text
+from ojeada.teaching.learner import LearnerInput, Scene
+from ojeada.tutor.tasks import UtteranceOutput
+
+GAP = re.compile(r"_{2,}")
+MIN_READING_WORD_COUNT = 45
+MAX_READING_WORD_COUNT = 250
+MAX_TILE_COUNT = 20
+
+ItemT = TypeVar("ItemT")
+
+
+def _trim_items(items: list[ItemT], minimum: int, maximum: int) -> list[ItemT]:
+    if len(items) < minimum:
+        raise ValueError(f"expected at least {minimum} items, got {len(items)}")
+    return items[:maximum]
+
+
+def _require_distinct_options(answers: Sequence[str], distractors: Sequence[str]) -> None:
+    options = [*{answer.casefold() for answer in answers}, *map(str.casefold, distractors)]
+    if len(set(options)) < len(options):
+        raise ValueError("distractors must differ from each other and from every answer")
+
+
+class TopicContext(BaseModel):
+    title: str
+    words: list[str]
+
+
+class LessonInput(LearnerInput):
+    scene: Scene
+    topic: TopicContext | None
+    review_words: list[str]
+
+
+class GapItemOutput(ModelOutput):
+    sentence: Text
+    answers: list[Text]
+    distractors: list[Text]
+    hint: Text
+    translation: Text
+
+    @model_validator(mode="after")
+    def require_playable_item(self) -> Self:
+        if len(GAP.findall(self.sentence)) != 1:
+            raise ValueError("sentence must contain exactly one ___")
+        self.answers = _trim_items(self.answers, 1, 6)
+        self.distractors = _trim_items(self.distractors, 2, 3)
+        _require_distinct_options(self.answers, self.distractors)
+        return self
+
+
+class GapFillOutput(ModelOutput):
+    items: list[GapItemOutput]
+
+    @field_validator("items")
+    @classmethod
+    def trim_items(cls, items: list[GapItemOutput]) -> list[GapItemOutput]:
+        return _trim_items(items, 4, 6)
+
+
+class QuestionOutput(ModelOutput):
+    question: Text
+    answer: Text
+    distractors: list[Text]
+
+    @model_validator(mode="after")
+    def require_playable_question(self) -> Self:
+        self.distractors = _trim_items(self.distractors, 2, 3)
+        _require_distinct_options([self.answer], self.distractors)
+        return self
+
+
+class ReadingOutput(ModelOutput):
+    title: Text
+    text: Text
+    questions: list[QuestionOutput]
+
+    @field_validator("text")
+    @classmethod
+    def check_word_count(cls, text: str) -> str:
+        word_count = len(text.split())
+        if not MIN_READING_WORD_COUNT <= word_count <= MAX_READING_WORD_COUNT:
+            raise ValueError(f"text must have 60 to 200 words, got {word_count}")
+        return text
+
+    @field_validator("questions")
+    @classmethod
+    def trim_questions(cls, questions: list[QuestionOutput]) -> list[QuestionOutput]:
+        return _trim_items(questions, 3, 3)
+
+
+class SentenceOutput(ModelOutput):
+    sentence: Text
+    other_orders: list[Text]
+    translation: Text
+    tip_title: Text
+    tip: Text
+
+    @model_validator(mode="after")
+    def require_playable_tiles(self) -> Self:
+        tiles = sorted(split_tiles(self.sentence))
+        if len(set(tiles)) < 3 or len(tiles) > MAX_TILE_COUNT:
+            raise ValueError(f"sentence must have 3 to {MAX_TILE_COUNT} words")
+        if any(sorted(split_tiles(order)) != tiles for order in self.other_orders):
+            raise ValueError("other_orders must use exactly the words of sentence")
+        return self
+
+
+class SpeakingOutput(ModelOutput):
+    sentences: list[SentenceOutput]
+    describe: UtteranceOutput
+    opener: UtteranceOutput
+
+    @field_validator("sentences")
+    @classmethod
+    def trim_sentences(cls, sentences: list[SentenceOutput]) -> list[SentenceOutput]:
+        return _trim_items(sentences, 3, 3)
+
+
+GAP_FILL_TASK = ModelTask("lessons/prompts/gap_fill.md", LessonInput, GapFillOutput)
+READING_TASK = ModelTask("lessons/prompts/reading.md", LessonInput, ReadingOutput)
+SPEAKING_TASK = ModelTask("lessons/prompts/speaking.md", LessonInput, SpeakingOutput)

@@ -1,0 +1,162 @@
+"""The Chat Completions client: one call, one retry and one deadline."""
+
+import asyncio
+import base64
+import json
+import logging
+import re
+from dataclasses import dataclass, field
+
+import httpx
+from pydantic import BaseModel, Field, ValidationError
+
+from ojeada.llm.errors import ModelError, ModelRefusalError, ModelTimeoutError
+from ojeada.llm.retry_after import parse_retry_after
+from ojeada.llm.task import InputT, ModelTask, OutputT
+
+logger = logging.getLogger(__name__)
+
+ATTEMPT_COUNT = 2
+# Includes reasoning tokens, so it is far above the longest answer.
+MAX_COMPLETION_TOKENS = 8192
+# A longer Retry-After would use up the deadline that the retry needs.
+MAX_RETRY_DELAY_SECONDS = 10
+
+_CODE_FENCE = re.compile(r"```(?:json)?(.*)```", re.DOTALL | re.IGNORECASE)
+
+
+class _Message(BaseModel):
+    content: str | None = None
+    refusal: str | None = None
+
+
+class _Choice(BaseModel):
+    message: _Message
+    finish_reason: str | None = None
+
+
+class _Completion(BaseModel):
+    choices: list[_Choice] = Field(min_length=1)
+
+
+@dataclass
+class _AttemptError(Exception):
+    """A failed attempt. `reason` is logged, so it holds no learner or model text."""
+
+    reason: str
+    is_invalid_output: bool = False
+    is_retryable: bool = True
+    retry_delay_seconds: float = 0
+
+
+@dataclass(frozen=True)
+class ModelClient:
+    http_client: httpx.AsyncClient
+    base_url: str
+    api_key: str = field(repr=False)
+    model: str
+    timeout_seconds: float
+
+    async def generate(
+        self, task: ModelTask[InputT, OutputT], document: InputT, jpeg: bytes | None = None
+    ) -> OutputT:
+        """Return the validated answer to `task`, or raise a ModelError within `timeout_seconds`."""
+        try:
+            # httpx's own timeout restarts with every chunk, so a trickle would never reach it.
+            async with asyncio.timeout(self.timeout_seconds):
+                return await self._generate_with_retry(task, document, jpeg)
+        except TimeoutError:
+            logger.warning("%s timed out after %s s", task.name, self.timeout_seconds)
+            raise ModelTimeoutError from None
+
+    async def _generate_with_retry(
+        self, task: ModelTask[InputT, OutputT], document: InputT, jpeg: bytes | None
+    ) -> OutputT:
+        schema = json.dumps(task.json_schema, separators=(",", ":"))
+        # Some servers ignore response_format, so the prompt repeats the schema.
+        prompt = (
+            f"{task.render_prompt(document)}\n\n## Format\n\n"
+            f"Answer with one JSON object, with no indentation, that follows this schema: {schema}"
+        )
+        for attempt_number in range(1, ATTEMPT_COUNT + 1):
+            try:
+                response = await self._post_completion(task, prompt, document, jpeg)
+                return _parse_output(response, task, document)
+            except _AttemptError as error:
+                logger.warning("%s attempt %d failed: %s", task.name, attempt_number, error.reason)
+                if not error.is_retryable or attempt_number == ATTEMPT_COUNT:
+                    break
+                if error.is_invalid_output:
+                    prompt += f"\n\nYour previous answer was rejected. Avoid this: {error.reason}"
+                await asyncio.sleep(error.retry_delay_seconds)
+        raise ModelError
+
+    async def _post_completion(
+        self, task: ModelTask[InputT, OutputT], prompt: str, document: InputT, jpeg: bytes | None
+    ) -> httpx.Response:
+        body = {
+            "model": self.model,
+            "messages": [
+                {"role": "system", "content": prompt},
+                {"role": "user", "content": _build_user_content(document, jpeg)},
+            ],
+            "response_format": {
+                "type": "json_schema",
+                "json_schema": {"name": task.name, "strict": True, "schema": task.json_schema},
+            },
+            "max_completion_tokens": MAX_COMPLETION_TOKENS,
+        }
+        try:
+            response = await self.http_client.post(
+                f"{self.base_url.rstrip('/')}/chat/completions",
+                json=body,
+                headers={"Authorization": f"Bearer {self.api_key}"},
+                timeout=None,
+            )
+        except httpx.RequestError as error:
+            raise _AttemptError(type(error).__name__) from error
+        if not response.is_success:
+            delay_seconds = parse_retry_after(response.headers.get("Retry-After"))
+            is_transient = response.is_server_error or response.status_code in (408, 429)
+            raise _AttemptError(
+                f"HTTP status {response.status_code}",
+                is_retryable=is_transient and delay_seconds <= MAX_RETRY_DELAY_SECONDS,
+                retry_delay_seconds=delay_seconds,
+            )
+        return response
+
+
+def _build_user_content(document: BaseModel, jpeg: bytes | None) -> object:
+    text = document.model_dump_json()
+    if jpeg is None:
+        return text
+    url = f"data:image/jpeg;base64,{base64.b64encode(jpeg).decode()}"
+    return [{"type": "text", "text": text}, {"type": "image_url", "image_url": {"url": url}}]
+
+
+def _parse_output(
+    response: httpx.Response, task: ModelTask[InputT, OutputT], document: InputT
+) -> OutputT:
+    try:
+        choice = _Completion.model_validate_json(response.content).choices[0]
+    except ValidationError:
+        raise _AttemptError("the response body is not a chat completion") from None
+    if choice.message.refusal or choice.finish_reason == "content_filter":
+        raise ModelRefusalError
+    if choice.finish_reason == "length":
+        raise _AttemptError("the answer exceeded the token limit", is_invalid_output=True)
+    content = (choice.message.content or "").strip()
+    if not content.startswith("{") and (fenced := _CODE_FENCE.search(content)):
+        content = fenced[1]
+    try:
+        return task.output_type.model_validate_json(content, context=document)
+    except ValidationError as error:
+        raise _AttemptError(_summarize_errors(error), is_invalid_output=True) from None
+
+
+def _summarize_errors(error: ValidationError) -> str:
+    """Return the first errors' paths and messages, without the rejected values."""
+    return "; ".join(
+        f"{'.'.join(map(str, detail['loc'])) or 'answer'}: {detail['msg']}"
+        for detail in error.errors()[:5]
+    )

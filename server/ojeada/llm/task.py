@@ -1,0 +1,75 @@
+"""The declaration of a model call: its prompt template, input document and output type."""
+
+from dataclasses import dataclass
+from functools import cached_property
+from typing import Annotated, Generic, TypeVar
+
+from jinja2 import Environment, PackageLoader, StrictUndefined
+from pydantic import AfterValidator, BaseModel, ConfigDict
+
+_templates = Environment(
+    loader=PackageLoader("ojeada", ""),
+    undefined=StrictUndefined,
+    trim_blocks=True,
+    lstrip_blocks=True,
+    keep_trailing_newline=True,
+    autoescape=False,  # noqa: S701 - prompts are plain text, never HTML
+)
+
+
+def _clean_text(text: str) -> str:
+    # PostgreSQL cannot store NUL in text or jsonb.
+    return text.replace("\x00", "").strip()
+
+
+def _require_text(text: str) -> str:
+    if not text:
+        raise ValueError("text must not be blank")
+    return text
+
+
+# Validators rather than Field constraints: strict JSON schemas reject most constraint keywords.
+OptionalText = Annotated[str, AfterValidator(_clean_text)]
+Text = Annotated[OptionalText, AfterValidator(_require_text)]
+
+
+class ModelInput(BaseModel):
+    """The JSON document sent as the user message. All untrusted text belongs here."""
+
+    def get_prompt_variables(self) -> dict[str, str]:
+        """Return the template's variables, which must be enum values and never user text."""
+        return {}
+
+
+class ModelOutput(BaseModel):
+    """Base of model answers: the schema forbids extra keys, and validation ignores them."""
+
+    model_config = ConfigDict(json_schema_extra={"additionalProperties": False})
+
+
+InputT = TypeVar("InputT", bound=ModelInput)
+OutputT = TypeVar("OutputT", bound=ModelOutput)
+
+
+@dataclass(frozen=True)
+class ModelTask(Generic[InputT, OutputT]):
+    """One kind of model call.
+
+    `prompt_path` is a Jinja template, relative to the `ojeada` package. The validators of
+    `output_type` receive the input document as `ValidationInfo.context`.
+    """
+
+    prompt_path: str
+    input_type: type[InputT]
+    output_type: type[OutputT]
+
+    @property
+    def name(self) -> str:
+        return self.output_type.__name__
+
+    @cached_property
+    def json_schema(self) -> dict[str, object]:
+        return self.output_type.model_json_schema()
+
+    def render_prompt(self, document: InputT) -> str:
+        return _templates.get_template(self.prompt_path).render(document.get_prompt_variables())
