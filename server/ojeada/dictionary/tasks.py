@@ -4,14 +4,14 @@ from typing import Self
 
 from pydantic import BaseModel, ConfigDict, ValidationInfo, field_validator, model_validator
 
-from ojeada.dictionary.schemas import Article, Gender, PartOfSpeech
+from ojeada.enums import Article, Gender, NativeLanguage, PartOfSpeech
 from ojeada.llm.task import ModelInput, ModelOutput, ModelTask, OptionalText, Text
 
 MAX_SENSE_COUNT = 3
 
 
 class DictionaryInput(ModelInput):
-    native_language: str
+    native_language: NativeLanguage
     forms: list[str]
 
 
@@ -55,7 +55,7 @@ class TranslationSource(BaseModel):
 
 
 class TranslationInput(ModelInput):
-    native_language: str
+    native_language: NativeLanguage
     sources: list[TranslationSource]
 
 

@@ -5,14 +5,16 @@ import base64
 import json
 import logging
 import re
-from dataclasses import dataclass, field
+from dataclasses import dataclass
 
 import httpx
 from pydantic import BaseModel, Field, ValidationError
 
+from ojeada.context import AppContext
 from ojeada.llm.errors import ModelError, ModelRefusalError, ModelTimeoutError
 from ojeada.llm.retry_after import parse_retry_after
 from ojeada.llm.task import InputT, ModelTask, OutputT
+from ojeada.settings import Settings
 
 logger = logging.getLogger(__name__)
 
@@ -51,22 +53,19 @@ class _AttemptError(Exception):
 
 @dataclass(frozen=True)
 class ModelClient:
+    settings: Settings
     http_client: httpx.AsyncClient
-    base_url: str
-    api_key: str = field(repr=False)
-    model: str
-    timeout_seconds: float
 
     async def generate(
         self, task: ModelTask[InputT, OutputT], document: InputT, jpeg: bytes | None = None
     ) -> OutputT:
-        """Return the validated answer to `task`, or raise a ModelError within `timeout_seconds`."""
+        """Return the validated answer to `task`, or raise a ModelError within the timeout."""
         try:
             # httpx's own timeout restarts with every chunk, so a trickle would never reach it.
-            async with asyncio.timeout(self.timeout_seconds):
+            async with asyncio.timeout(self.settings.llm_timeout_seconds):
                 return await self._generate_with_retry(task, document, jpeg)
         except TimeoutError:
-            logger.warning("%s timed out after %s s", task.name, self.timeout_seconds)
+            logger.warning("%s timed out after %s s", task.name, self.settings.llm_timeout_seconds)
             raise ModelTimeoutError from None
 
     async def _generate_with_retry(
@@ -95,7 +94,7 @@ class ModelClient:
         self, task: ModelTask[InputT, OutputT], prompt: str, document: InputT, jpeg: bytes | None
     ) -> httpx.Response:
         body = {
-            "model": self.model,
+            "model": self.settings.llm_model,
             "messages": [
                 {"role": "system", "content": prompt},
                 {"role": "user", "content": _build_user_content(document, jpeg)},
@@ -108,9 +107,9 @@ class ModelClient:
         }
         try:
             response = await self.http_client.post(
-                f"{self.base_url.rstrip('/')}/chat/completions",
+                f"{self.settings.llm_base_url.rstrip('/')}/chat/completions",
                 json=body,
-                headers={"Authorization": f"Bearer {self.api_key}"},
+                headers={"Authorization": f"Bearer {self.settings.llm_api_key.get_secret_value()}"},
                 timeout=None,
             )
         except httpx.RequestError as error:
@@ -124,6 +123,10 @@ class ModelClient:
                 retry_delay_seconds=delay_seconds,
             )
         return response
+
+
+def get_model_client(context: AppContext) -> ModelClient:
+    return ModelClient(context.settings, context.services.http_client)
 
 
 def _build_user_content(document: BaseModel, jpeg: bytes | None) -> object:

@@ -16,4 +16,6 @@ def parse_retry_after(header: str | None) -> float:
         retry_at = parsedate_to_datetime(header)
     except ValueError:
         return DEFAULT_RETRY_DELAY_SECONDS
-    return max(0.0, (retry_at.replace(tzinfo=retry_at.tzinfo or UTC) - datetime.now(UTC)).total_seconds())
+    return max(
+        0.0, (retry_at.replace(tzinfo=retry_at.tzinfo or UTC) - datetime.now(UTC)).total_seconds()
+    )

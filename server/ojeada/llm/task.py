@@ -13,7 +13,7 @@ _templates = Environment(
     trim_blocks=True,
     lstrip_blocks=True,
     keep_trailing_newline=True,
-    autoescape=False,  # noqa: S701 - prompts are plain text, never HTML
+    autoescape=False,  # Prompts are plain text, never HTML.
 )
 
 

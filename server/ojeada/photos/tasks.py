@@ -4,7 +4,7 @@ from typing import Literal, Self
 
 from pydantic import field_validator, model_validator
 
-from ojeada.dictionary.schemas import Article, Gender
+from ojeada.enums import Article, Gender
 from ojeada.llm.task import ModelOutput, ModelTask, OptionalText, Text
 from ojeada.teaching.learner import LearnerInput
 

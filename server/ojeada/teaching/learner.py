@@ -4,15 +4,18 @@ from typing import Literal
 
 from pydantic import BaseModel
 
+from ojeada.accounts.models import User
+from ojeada.enums import Goal, Interest, Level, NativeLanguage
 from ojeada.llm.task import ModelInput
+from ojeada.voices import VOICES
 
 
 class LearnerContext(BaseModel):
-    level: Literal["A1", "A2", "B1", "B2", "C1", "C2"]
-    native_language: str
+    level: Level
+    native_language: NativeLanguage
     variety: Literal["es-ES", "es-MX"]
-    goals: list[str]
-    interests: list[str]
+    goals: list[Goal]
+    interests: list[Interest]
 
 
 class LearnerInput(ModelInput):
@@ -21,7 +24,11 @@ class LearnerInput(ModelInput):
     learner: LearnerContext
 
     def get_prompt_variables(self) -> dict[str, str]:
-        return {"level": self.learner.level, "variety": self.learner.variety}
+        return {
+            "level": self.learner.level,
+            "variety": self.learner.variety,
+            "native_language": self.learner.native_language.english_name,
+        }
 
 
 class Scene(BaseModel):
@@ -30,3 +37,14 @@ class Scene(BaseModel):
     title: str
     description: str
     objects: list[str]
+
+
+def build_learner_context(user: User) -> LearnerContext:
+    profile = user.effective_profile
+    return LearnerContext(
+        level=profile.level,
+        native_language=profile.native_language,
+        variety=VOICES[profile.voice_id].locale,
+        goals=profile.goals,
+        interests=profile.interests,
+    )
