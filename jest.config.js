@@ -1,5 +1,8 @@
 const path = require('node:path');
 
+// A zone with daylight saving, so that date tests cross a clock change.
+process.env.TZ = 'Europe/Madrid';
+
 const ES_MODULE_PACKAGES = [
   'react-native',
   '@react-native',

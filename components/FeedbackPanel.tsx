@@ -49,11 +49,7 @@ export function FeedbackPanel({
       entering={FadeInDown.duration(durations.normal)}
       style={[styles.panel, { backgroundColor, paddingBottom }]}
     >
-      <ScrollView
-        tabIndex={0}
-        keyboardShouldPersistTaps="always"
-        contentContainerStyle={styles.body}
-      >
+      <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.body}>
         <View style={styles.titleRow}>
           <Icon name={icon} size={26} color={tone} />
           <AppText role="heading" variant="heading" color={tone} style={styles.title}>

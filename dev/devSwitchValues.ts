@@ -4,6 +4,8 @@ export const DEV_SWITCH_VALUES = {
   camera: ['granted', 'denied'],
   microphone: ['granted', 'denied'],
   notifications: ['granted', 'denied'],
+  spanishVoice: ['installed', 'missing'],
+  devBar: ['shown', 'hidden'],
 } as const;
 
 export type DevSwitches = {
@@ -15,6 +17,9 @@ export const DEFAULT_DEV_SWITCHES: DevSwitches = {
   camera: 'granted',
   microphone: 'granted',
   notifications: 'granted',
+  spanishVoice: 'installed',
+  devBar: 'shown',
 };
 
 export const DEV_SWITCHES_KEY = 'dev:switches';
+export const DEV_SESSION_KEY = 'dev:session';

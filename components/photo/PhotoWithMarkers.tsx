@@ -10,7 +10,7 @@ import { type DisplayPhoto, PhotoImage } from './PhotoImage';
 import { getPhotoRectangle, type Point } from './photoLayout';
 import { type PhotoMarker, PhotoMarkers } from './PhotoMarkers';
 
-const BACKDROP_BLUR_RADIUS = 24;
+const BLUR_RADIUS = 24;
 
 export interface PhotoWithMarkersProps {
   photo: DisplayPhoto;
@@ -18,6 +18,8 @@ export interface PhotoWithMarkersProps {
   /** Positions that the crop keeps in view. Defaults to those of `markers`. */
   focus?: Point[];
   isThumbnail?: boolean;
+  /** Hides the photo's detail while it would give an answer away. */
+  isBlurred?: boolean;
   /** Must give the frame a size: `height`, `aspectRatio` or `flex`. */
   style: StyleProp<ViewStyle>;
 }
@@ -28,6 +30,7 @@ export function PhotoWithMarkers({
   markers = [],
   focus = markers.map(({ position }) => position),
   isThumbnail,
+  isBlurred,
   style,
   children,
 }: PropsWithChildren<PhotoWithMarkersProps>): ReactElement {
@@ -46,13 +49,14 @@ export function PhotoWithMarkers({
             <PhotoImage
               photo={photo}
               isThumbnail
-              blurRadius={BACKDROP_BLUR_RADIUS}
+              blurRadius={BLUR_RADIUS}
               style={styles.backdrop}
             />
           )}
           <PhotoImage
             photo={photo}
             isThumbnail={isThumbnail}
+            blurRadius={isBlurred ? BLUR_RADIUS : 0}
             style={{
               position: 'absolute',
               left: rectangle.x,

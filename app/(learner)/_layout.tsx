@@ -1,0 +1,3 @@
+export { LearnerNavigator as default } from '@/modules/home/ui/LearnerNavigator';
+
+export const unstable_settings = { anchor: '(tabs)' };
