@@ -3,12 +3,87 @@
 import sqlalchemy as sa
 import sqlmodel.sql.sqltypes
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision: str = "0001"
 down_revision: str | None = None
 
 
 def upgrade() -> None:
+    op.create_table(
+        "cached_audio",
+        sa.Column("key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("content_type", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("last_used_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("key"),
+    )
+    op.create_index(
+        op.f("ix_cached_audio_last_used_at"), "cached_audio", ["last_used_at"], unique=False
+    )
+    op.create_table(
+        "cached_translation",
+        sa.Column(
+            "language",
+            sa.Enum(
+                "ENGLISH",
+                "FRENCH",
+                "GERMAN",
+                "ITALIAN",
+                "PORTUGUESE",
+                "DUTCH",
+                "POLISH",
+                "SWEDISH",
+                "DANISH",
+                "NORWEGIAN",
+                "RUSSIAN",
+                "TURKISH",
+                "ARABIC",
+                "HINDI",
+                "THAI",
+                "VIETNAMESE",
+                "JAPANESE",
+                "KOREAN",
+                "CHINESE",
+                name="nativelanguage",
+            ),
+            nullable=False,
+        ),
+        sa.Column("source_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("text", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.PrimaryKeyConstraint("language", "source_hash"),
+    )
+    op.create_table(
+        "dictionary_entry",
+        sa.Column(
+            "language",
+            sa.Enum(
+                "ENGLISH",
+                "FRENCH",
+                "GERMAN",
+                "ITALIAN",
+                "PORTUGUESE",
+                "DUTCH",
+                "POLISH",
+                "SWEDISH",
+                "DANISH",
+                "NORWEGIAN",
+                "RUSSIAN",
+                "TURKISH",
+                "ARABIC",
+                "HINDI",
+                "THAI",
+                "VIETNAMESE",
+                "JAPANESE",
+                "KOREAN",
+                "CHINESE",
+                name="nativelanguage",
+            ),
+            nullable=False,
+        ),
+        sa.Column("form", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("senses", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.PrimaryKeyConstraint("language", "form"),
+    )
     op.create_table(
         "user",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -31,6 +106,13 @@ def upgrade() -> None:
         ["deleted_at"],
         unique=False,
         postgresql_where=sa.text("deleted_at IS NOT NULL"),
+    )
+    op.create_table(
+        "work_claim",
+        sa.Column("key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("token", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("key"),
     )
     op.create_table(
         "active_date",
@@ -68,6 +150,49 @@ def upgrade() -> None:
         sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["user.id"], ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("user_id"),
+    )
+    op.create_table(
+        "photo",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column("kind", sa.Enum("SNAP", "DAILY", "TOPIC", name="photokind"), nullable=False),
+        sa.Column("storage_key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=False),
+        sa.Column("height", sa.Integer(), nullable=False),
+        sa.Column(
+            "analysis", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("upload_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("available_on", sa.Date(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.CheckConstraint("(kind = 'SNAP') = (owner_id IS NOT NULL)", name="photo_owner"),
+        sa.ForeignKeyConstraint(["owner_id"], ["user.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("owner_id", "upload_hash", name="photo_upload"),
+    )
+    op.create_table(
+        "practice_session",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "mode",
+            sa.Enum(
+                "FLASHCARDS",
+                "CHOICE",
+                "LISTENING",
+                "TYPING",
+                "MATCHING",
+                "MIXED",
+                name="practicemode",
+            ),
+            nullable=False,
+        ),
+        sa.Column("correct", sa.Integer(), nullable=False),
+        sa.Column("total", sa.Integer(), nullable=False),
+        sa.Column("finished_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.CheckConstraint("correct BETWEEN 0 AND total", name="practice_session_score"),
+        sa.ForeignKeyConstraint(["user_id"], ["user.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "id"),
     )
     op.create_table(
         "profile",
@@ -188,9 +313,196 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["user.id"], ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("user_id"),
     )
+    op.create_table(
+        "saved_word",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("lemma", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("lemma_key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "part_of_speech",
+            sa.Enum(
+                "NOUN",
+                "VERB",
+                "ADJECTIVE",
+                "ADVERB",
+                "PRONOUN",
+                "DETERMINER",
+                "PREPOSITION",
+                "CONJUNCTION",
+                "INTERJECTION",
+                "NUMERAL",
+                "PHRASE",
+                name="partofspeech",
+            ),
+            nullable=False,
+        ),
+        sa.Column("article", sa.Enum("EL", "LA", "LOS", "LAS", name="article"), nullable=True),
+        sa.Column("gender", sa.Enum("MASCULINE", "FEMININE", name="gender"), nullable=True),
+        sa.Column("translation", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "translation_language",
+            sa.Enum(
+                "ENGLISH",
+                "FRENCH",
+                "GERMAN",
+                "ITALIAN",
+                "PORTUGUESE",
+                "DUTCH",
+                "POLISH",
+                "SWEDISH",
+                "DANISH",
+                "NORWEGIAN",
+                "RUSSIAN",
+                "TURKISH",
+                "ARABIC",
+                "HINDI",
+                "THAI",
+                "VIETNAMESE",
+                "JAPANESE",
+                "KOREAN",
+                "CHINESE",
+                name="nativelanguage",
+            ),
+            nullable=False,
+        ),
+        sa.Column("example", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("example_form", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("source_lesson_id", sa.Uuid(), nullable=True),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column("position_x", sa.Float(), nullable=True),
+        sa.Column("position_y", sa.Float(), nullable=True),
+        sa.Column("box", sa.Integer(), nullable=False),
+        sa.Column("due_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("lapse_count", sa.Integer(), nullable=False),
+        sa.Column("schedule_updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.CheckConstraint("box BETWEEN 1 AND 5", name="saved_word_box"),
+        sa.CheckConstraint("lapse_count >= 0", name="saved_word_lapse_count"),
+        sa.ForeignKeyConstraint(["photo_id"], ["photo.id"], ondelete="SET NULL"),
+        sa.ForeignKeyConstraint(["user_id"], ["user.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "id"),
+        sa.UniqueConstraint(
+            "user_id",
+            "lemma_key",
+            "part_of_speech",
+            "gender",
+            name="saved_word_identity",
+            postgresql_nulls_not_distinct=True,
+        ),
+    )
+    op.create_index(op.f("ix_saved_word_photo_id"), "saved_word", ["photo_id"], unique=False)
+    op.create_index(
+        "ix_saved_word_user_id_due_at", "saved_word", ["user_id", "due_at"], unique=False
+    )
+    op.create_table(
+        "topic",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("spanish_title", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("description", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("is_free", sa.Boolean(), nullable=False),
+        sa.Column("display_order", sa.Integer(), nullable=False),
+        sa.Column(
+            "goals",
+            sa.ARRAY(
+                sa.Enum("TRAVEL", "WORK", "STUDY", "MOVING_ABROAD", "DAILY_LIFE", name="goal")
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "interests",
+            sa.ARRAY(
+                sa.Enum(
+                    "FOOD",
+                    "TRAVEL",
+                    "NATURE",
+                    "ANIMALS",
+                    "MUSIC",
+                    "FILM",
+                    "BOOKS",
+                    "ART",
+                    "HISTORY",
+                    "SPORTS",
+                    "TECHNOLOGY",
+                    "FASHION",
+                    name="interest",
+                )
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status", sa.Enum("GENERATING", "READY", "FAILED", name="topicstatus"), nullable=False
+        ),
+        sa.Column(
+            "content", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column(
+            "language",
+            sa.Enum(
+                "ENGLISH",
+                "FRENCH",
+                "GERMAN",
+                "ITALIAN",
+                "PORTUGUESE",
+                "DUTCH",
+                "POLISH",
+                "SWEDISH",
+                "DANISH",
+                "NORWEGIAN",
+                "RUSSIAN",
+                "TURKISH",
+                "ARABIC",
+                "HINDI",
+                "THAI",
+                "VIETNAMESE",
+                "JAPANESE",
+                "KOREAN",
+                "CHINESE",
+                name="nativelanguage",
+            ),
+            nullable=False,
+        ),
+        sa.Column("failure_message", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("generation_started_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("was_resumed", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.CheckConstraint("(status = 'READY') = (content IS NOT NULL)", name="topic_content"),
+        sa.CheckConstraint(
+            "(owner_id IS NULL) = (photo_id IS NOT NULL)", name="topic_owner_or_photo"
+        ),
+        sa.ForeignKeyConstraint(["owner_id"], ["user.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(
+            ["photo_id"],
+            ["photo.id"],
+        ),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        "ix_topic_generation_started_at",
+        "topic",
+        ["generation_started_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'GENERATING'"),
+    )
+    op.create_index(op.f("ix_topic_owner_id"), "topic", ["owner_id"], unique=False)
+    op.create_index(op.f("ix_topic_photo_id"), "topic", ["photo_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_topic_photo_id"), table_name="topic")
+    op.drop_index(op.f("ix_topic_owner_id"), table_name="topic")
+    op.drop_index(
+        "ix_topic_generation_started_at",
+        table_name="topic",
+        postgresql_where=sa.text("status = 'GENERATING'"),
+    )
+    op.drop_table("topic")
+    op.drop_index("ix_saved_word_user_id_due_at", table_name="saved_word")
+    op.drop_index(op.f("ix_saved_word_photo_id"), table_name="saved_word")
+    op.drop_table("saved_word")
     op.drop_table("streak")
     op.drop_index(op.f("ix_rate_limit_counter_user_id"), table_name="rate_limit_counter")
     op.drop_table("rate_limit_counter")
@@ -199,12 +511,15 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_purchase_user_id"), table_name="purchase")
     op.drop_table("purchase")
     op.drop_table("profile")
+    op.drop_table("practice_session")
+    op.drop_table("photo")
     op.drop_table("password_reset_code")
     op.drop_table("entitlement")
     op.drop_index(op.f("ix_auth_session_user_id"), table_name="auth_session")
     op.drop_index(op.f("ix_auth_session_expires_at"), table_name="auth_session")
     op.drop_table("auth_session")
     op.drop_table("active_date")
+    op.drop_table("work_claim")
     op.drop_index(
         "ix_user_deleted_at", table_name="user", postgresql_where=sa.text("deleted_at IS NOT NULL")
     )
@@ -212,3 +527,7 @@ def downgrade() -> None:
         "ix_user_auth_subject", table_name="user", postgresql_where=sa.text("deleted_at IS NULL")
     )
     op.drop_table("user")
+    op.drop_table("dictionary_entry")
+    op.drop_table("cached_translation")
+    op.drop_index(op.f("ix_cached_audio_last_used_at"), table_name="cached_audio")
+    op.drop_table("cached_audio")

@@ -27,7 +27,9 @@ async def install_built_in_topics(context: AppContext) -> None:
             topic = await session.get(Topic, built_in.id) or Topic(
                 id=built_in.id, title=definition.title, status=TopicStatus.READY
             )
-            session.add(topic.sqlmodel_update({**columns, "content": content, "photo_id": photo.id}))
+            session.add(
+                topic.sqlmodel_update({**columns, "content": content, "photo_id": photo.id})
+            )
         await session.commit()
 
 
