@@ -1,4 +1,4 @@
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, type Ref, useImperativeHandle, useRef } from 'react';
 import { type TextInput, View } from 'react-native';
 
 import { fonts, radii, sizes, spacing, typography } from '@/constants/theme';
@@ -19,6 +19,7 @@ interface AnswerFieldProps {
   placeholder?: string;
   /** Ignores edits but keeps the focus, so that the keyboard stays up during feedback. */
   isLocked?: boolean;
+  ref?: Ref<Pick<TextInput, 'focus'>>;
 }
 
 /** A field for a typed Spanish answer: no autocorrect, and a row of accent keys. */
@@ -28,9 +29,11 @@ export function AnswerField({
   onSubmit,
   placeholder = 'Type in Spanish',
   isLocked = false,
+  ref,
 }: AnswerFieldProps): ReactElement {
   const styles = useStyles();
   const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
   // Counted from the end of the text, so that it stays valid after an insertion.
   const selectionFromEnd = useRef({ start: 0, end: 0 });
 
