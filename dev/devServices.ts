@@ -18,7 +18,7 @@ import { browserPhotoPicker, phonePhotoPicker } from './photoPicker.fake';
 import { fakePush } from './push.fake';
 import { fakeSpeechRecognition } from './speechRecognition.fake';
 
-const API_PORT = process.env.EXPO_PUBLIC_API_PORT ?? '8000';
+const API_PORT = process.env.EXPO_PUBLIC_API_PORT;
 
 /** expo-speech-recognition throws at import in Expo Go, which lacks its native module. */
 function loadSpeechRecognition(): SpeechRecognition {

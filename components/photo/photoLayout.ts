@@ -14,6 +14,8 @@ export type Rectangle = Point & Size;
 const MARKER_MARGIN = 20;
 const LABEL_MARGIN = 6;
 const LABEL_GAP = 14;
+/** Covering a label is this many times worse than covering the same area of an anchor. */
+const LABEL_OVERLAP_WEIGHT = 1000;
 
 function clamp(value: number, minimum: number, maximum: number): number {
   return Math.max(minimum, Math.min(value, maximum));
@@ -77,12 +79,12 @@ export function placeLabels(labels: { anchor: Point; size: Size }[], frame: Size
   }));
   const placedLabels: Rectangle[] = [];
   for (const { anchor, size } of labels) {
-    const obstacles = [...anchorAreas, ...placedLabels];
-    const getCoveredArea = (candidate: Rectangle): number =>
-      obstacles.reduce((area, obstacle) => area + getOverlapArea(candidate, obstacle), 0);
+    const getCost = (candidate: Rectangle): number =>
+      LABEL_OVERLAP_WEIGHT * getCoveredArea(candidate, placedLabels) +
+      getCoveredArea(candidate, anchorAreas);
     placedLabels.push(
       getCandidates(anchor, size, frame).reduce((best, candidate) =>
-        getCoveredArea(candidate) < getCoveredArea(best) ? candidate : best,
+        getCost(candidate) < getCost(best) ? candidate : best,
       ),
     );
   }
@@ -97,7 +99,7 @@ function getCandidates(anchor: Point, size: Size, frame: Size): Rectangle[] {
   const below = anchor.y + LABEL_GAP;
   const level = anchor.y - size.height / 2;
   const rowHeight = size.height + LABEL_MARGIN;
-  const rows = [0, 1, 2, 3].flatMap((index) => [
+  const rows = [0, 1, 2, 3, 4, 5].flatMap((index) => [
     above - index * rowHeight,
     below + index * rowHeight,
   ]);
@@ -112,6 +114,10 @@ function getCandidates(anchor: Point, size: Size, frame: Size): Rectangle[] {
     y: clamp(y, LABEL_MARGIN, frame.height - size.height - LABEL_MARGIN),
     ...size,
   }));
+}
+
+function getCoveredArea(rectangle: Rectangle, obstacles: Rectangle[]): number {
+  return obstacles.reduce((area, obstacle) => area + getOverlapArea(rectangle, obstacle), 0);
 }
 
 export function getOverlapArea(first: Rectangle, second: Rectangle): number {

@@ -14,6 +14,7 @@ const NAME_PREFIX = 'query:';
 interface StoredQuery {
   queryKey: QueryKey;
   data: unknown;
+  updatedAt: number;
 }
 
 /**
@@ -22,9 +23,10 @@ interface StoredQuery {
  */
 export function startQueryPersistence(): () => void {
   for (const name of listStoredNames(NAME_PREFIX)) {
-    const { queryKey, data } = readStoredValue(name) as StoredQuery;
-    queryClient.setQueryData(queryKey, data, { updatedAt: 1 });
+    const { queryKey, data, updatedAt } = readStoredValue(name) as StoredQuery;
+    queryClient.setQueryData(queryKey, data, { updatedAt });
   }
+  void queryClient.invalidateQueries({ refetchType: 'none' });
   return queryClient.getQueryCache().subscribe((event) => {
     if (event.type === 'updated' && event.action.type === 'success') storeQuery(event.query);
     if (event.type === 'removed') void removeStoredValues([NAME_PREFIX + event.query.queryHash]);
@@ -41,6 +43,7 @@ function storeQuery({ queryKey, queryHash, state, meta }: Query): void {
   void writeStoredValue(NAME_PREFIX + queryHash, {
     queryKey,
     data: state.data,
+    updatedAt: state.dataUpdatedAt,
   } satisfies StoredQuery);
   if (limit !== undefined) evictOldestQueries(queryKey[0], limit);
 }
