@@ -2,9 +2,12 @@ import unicodedata
 from datetime import datetime
 from typing import Annotated
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from pydantic import AfterValidator, AwareDatetime, StringConstraints
 
+from ojeada.accounts.models import User
+from ojeada.clock import get_current_time
 from ojeada.schemas import ApiModel
 from ojeada.tutor.models import ChatRole
 
@@ -44,14 +47,21 @@ class Assessment(ApiModel):
     score: int
 
 
-class CorrectionRequest(ApiModel):
-    """`finishedAt` carries the phone's UTC offset, and defaults to the profile's current time."""
+class ActivityRequest(ApiModel):
+    """A request that can mark a day active. `finishedAt` carries the phone's UTC offset."""
 
+    finished_at: AwareDatetime | None = None
+
+    def get_finish_time(self, user: User) -> datetime:
+        timezone = ZoneInfo(user.effective_profile.timezone)
+        return self.finished_at or get_current_time().astimezone(timezone)
+
+
+class CorrectionRequest(ActivityRequest):
     id: UUID
     text: LearnerText
     lesson_id: UUID | None = None
     daily_id: UUID | None = None
-    finished_at: AwareDatetime | None = None
 
 
 class CorrectionResult(Assessment):
