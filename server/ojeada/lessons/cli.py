@@ -18,7 +18,7 @@ from ojeada.lessons.tasks import LessonInput
 from ojeada.llm.client import ModelClient
 from ojeada.photos.analysis import analyze_photo, build_scene
 from ojeada.photos.images import normalize_image
-from ojeada.settings import ModelSettings, load_settings
+from ojeada.settings import Settings, load_settings
 from ojeada.teaching.learner import LearnerContext
 from ojeada.tutor.assessment import build_assessment
 from ojeada.tutor.schemas import Assessment
@@ -68,7 +68,7 @@ def check_model(
     text: Annotated[str, typer.Option(help="The description to correct.")] = SAMPLE_DESCRIPTION,
 ) -> None:
     """Run the model through analysis, a lesson and a correction for each of PHOTOS."""
-    settings = load_settings(ModelSettings)
+    settings = load_settings(Settings)
     learner = LearnerContext(
         level=level,
         native_language=language,

@@ -29,7 +29,9 @@ REVIEW_WORD_COUNT = 5
 TOPIC_WORD_COUNT = 8
 
 
-async def find_requested_lesson(session: AsyncSession, user: User, lesson_id: UUID) -> Lesson | None:
+async def find_requested_lesson(
+    session: AsyncSession, user: User, lesson_id: UUID
+) -> Lesson | None:
     """Return the lesson of a repeated request. Takes the user's lock for create_lesson."""
     await lock_user(session, user.id)
     if await session.get(Lesson, lesson_id):

@@ -5,12 +5,12 @@ Validators trim surplus items and reject only content that cannot be played or i
 
 import re
 from collections.abc import Sequence
-from typing import Self, TypeVar
+from typing import Self
 
 from pydantic import BaseModel, field_validator, model_validator
 
 from ojeada.lessons.tiles import split_tiles
-from ojeada.llm.task import ModelOutput, ModelTask, Text
+from ojeada.llm.task import ModelOutput, ModelTask, Text, trim_items
 from ojeada.teaching.learner import LearnerInput, Scene
 from ojeada.tutor.tasks import UtteranceOutput
 
@@ -18,14 +18,6 @@ GAP = re.compile(r"_{2,}")
 MIN_READING_WORD_COUNT = 45
 MAX_READING_WORD_COUNT = 250
 MAX_TILE_COUNT = 20
-
-ItemT = TypeVar("ItemT")
-
-
-def _trim_items(items: list[ItemT], minimum: int, maximum: int) -> list[ItemT]:
-    if len(items) < minimum:
-        raise ValueError(f"expected at least {minimum} items, got {len(items)}")
-    return items[:maximum]
 
 
 def _require_distinct_options(answers: Sequence[str], distractors: Sequence[str]) -> None:
@@ -56,8 +48,8 @@ class GapItemOutput(ModelOutput):
     def require_playable_item(self) -> Self:
         if len(GAP.findall(self.sentence)) != 1:
             raise ValueError("sentence must contain exactly one ___")
-        self.answers = _trim_items(self.answers, 1, 6)
-        self.distractors = _trim_items(self.distractors, 2, 3)
+        self.answers = trim_items(self.answers, 1, 6)
+        self.distractors = trim_items(self.distractors, 2, 3)
         _require_distinct_options(self.answers, self.distractors)
         return self
 
@@ -67,8 +59,8 @@ class GapFillOutput(ModelOutput):
 
     @field_validator("items")
     @classmethod
-    def trim_items(cls, items: list[GapItemOutput]) -> list[GapItemOutput]:
-        return _trim_items(items, 4, 6)
+    def trim_gap_items(cls, items: list[GapItemOutput]) -> list[GapItemOutput]:
+        return trim_items(items, 4, 6)
 
 
 class QuestionOutput(ModelOutput):
@@ -78,7 +70,7 @@ class QuestionOutput(ModelOutput):
 
     @model_validator(mode="after")
     def require_playable_question(self) -> Self:
-        self.distractors = _trim_items(self.distractors, 2, 3)
+        self.distractors = trim_items(self.distractors, 2, 3)
         _require_distinct_options([self.answer], self.distractors)
         return self
 
@@ -99,7 +91,7 @@ class ReadingOutput(ModelOutput):
     @field_validator("questions")
     @classmethod
     def trim_questions(cls, questions: list[QuestionOutput]) -> list[QuestionOutput]:
-        return _trim_items(questions, 3, 3)
+        return trim_items(questions, 3, 3)
 
 
 class SentenceOutput(ModelOutput):
@@ -127,7 +119,7 @@ class SpeakingOutput(ModelOutput):
     @field_validator("sentences")
     @classmethod
     def trim_sentences(cls, sentences: list[SentenceOutput]) -> list[SentenceOutput]:
-        return _trim_items(sentences, 3, 3)
+        return trim_items(sentences, 3, 3)
 
 
 GAP_FILL_TASK = ModelTask("lessons/prompts/gap_fill.md", LessonInput, GapFillOutput)

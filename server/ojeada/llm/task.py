@@ -17,6 +17,16 @@ _templates = Environment(
 )
 
 
+ItemT = TypeVar("ItemT")
+
+
+def trim_items(items: list[ItemT], minimum: int, maximum: int) -> list[ItemT]:
+    """For validators: drop the items beyond `maximum`, and reject fewer than `minimum`."""
+    if len(items) < minimum:
+        raise ValueError(f"expected at least {minimum} items, got {len(items)}")
+    return items[:maximum]
+
+
 def _clean_text(text: str) -> str:
     # PostgreSQL cannot store NUL in text or jsonb.
     return text.replace("\x00", "").strip()

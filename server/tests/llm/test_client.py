@@ -50,7 +50,9 @@ async def test_request_sends_the_schema_in_both_the_format_and_the_prompt(genera
     [request] = model.requests[TASK_NAME]
     json_schema = request["response_format"]["json_schema"]
     assert json_schema["strict"] is True
-    assert json.dumps(json_schema["schema"], separators=(",", ":")) in model.get_last_prompt(TASK_NAME)
+    assert json.dumps(json_schema["schema"], separators=(",", ":")) in model.get_last_prompt(
+        TASK_NAME
+    )
     assert set(request) == {"model", "messages", "response_format", "max_completion_tokens"}
 
 

@@ -39,7 +39,9 @@ def test_schema_follows_the_rules_of_strict_mode(task):
         assert schema["additionalProperties"] is False
         assert schema["required"] == list(schema["properties"])
         for field in schema["properties"].values():
-            assert set(field) <= {"type", "title", "items", "enum", "anyOf"} or set(field) == {"$ref"}
+            assert set(field) <= {"type", "title", "items", "enum", "anyOf"} or set(field) == {
+                "$ref"
+            }
 
 
 @pytest.mark.parametrize("task", ALL_TASKS, ids=lambda task: task.name)

@@ -133,7 +133,12 @@ def test_heic_is_refused_by_name():
 
 @pytest.mark.parametrize(
     "data",
-    [b"", b"hello", build_jpeg(size=(640, 480))[:-800], encode_image(Image.new("P", (8, 8)), "GIF")],
+    [
+        b"",
+        b"hello",
+        build_jpeg(size=(640, 480))[:-800],
+        encode_image(Image.new("P", (8, 8)), "GIF"),
+    ],
     ids=["empty", "text", "truncated JPEG", "GIF"],
 )
 def test_unreadable_file_is_refused(data):

@@ -135,7 +135,9 @@ async def test_two_learners_never_share_a_snap(client, learner, premium_learner)
     assert await upload_photo_id(client, premium_learner) != photo_id
 
 
-@pytest.mark.parametrize(("size", "expected_size"), [("full", (1280, 960)), ("thumbnail", (480, 360))])
+@pytest.mark.parametrize(
+    ("size", "expected_size"), [("full", (1280, 960)), ("thumbnail", (480, 360))]
+)
 async def test_owner_reads_the_photo(client, learner, size, expected_size):
     photo = (await upload_photo(client, learner, build_jpeg(size=(1600, 1200)))).json()
 
