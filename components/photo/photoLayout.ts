@@ -14,6 +14,7 @@ export type Rectangle = Point & Size;
 const MARKER_MARGIN = 20;
 const LABEL_MARGIN = 6;
 const LABEL_GAP = 14;
+const GRID_LINE_COUNT = 12;
 /** Covering a label is this many times worse than covering the same area of an anchor. */
 const LABEL_OVERLAP_WEIGHT = 1000;
 
@@ -82,38 +83,40 @@ export function placeLabels(labels: { anchor: Point; size: Size }[], frame: Size
     const getCost = (candidate: Rectangle): number =>
       LABEL_OVERLAP_WEIGHT * getCoveredArea(candidate, placedLabels) +
       getCoveredArea(candidate, anchorAreas);
+    const candidates = getCandidates(anchor, size, frame);
     placedLabels.push(
-      getCandidates(anchor, size, frame).reduce((best, candidate) =>
-        getCost(candidate) < getCost(best) ? candidate : best,
-      ),
+      candidates.find((candidate) => getCost(candidate) === 0) ??
+        candidates.reduce((best, candidate) =>
+          getCost(candidate) < getCost(best) ? candidate : best,
+        ),
     );
   }
   return placedLabels;
 }
 
+/** Returns the four positions beside `anchor`, then a grid over the frame, nearest first. */
 function getCandidates(anchor: Point, size: Size, frame: Size): Rectangle[] {
-  const centered = anchor.x - size.width / 2;
-  const right = anchor.x + LABEL_GAP;
-  const left = anchor.x - LABEL_GAP - size.width;
-  const above = anchor.y - LABEL_GAP - size.height;
-  const below = anchor.y + LABEL_GAP;
-  const level = anchor.y - size.height / 2;
-  const rowHeight = size.height + LABEL_MARGIN;
-  const rows = [0, 1, 2, 3, 4, 5].flatMap((index) => [
-    above - index * rowHeight,
-    below + index * rowHeight,
-  ]);
-  return [
-    { x: centered, y: above },
-    { x: centered, y: below },
-    { x: right, y: level },
-    { x: left, y: level },
-    ...rows.flatMap((y) => [centered, anchor.x, anchor.x - size.width].map((x) => ({ x, y }))),
-  ].map(({ x, y }) => ({
+  const centered = { x: anchor.x - size.width / 2, y: anchor.y - size.height / 2 };
+  const adjacentPositions = [
+    { x: centered.x, y: anchor.y - LABEL_GAP - size.height },
+    { x: centered.x, y: anchor.y + LABEL_GAP },
+    { x: anchor.x + LABEL_GAP, y: centered.y },
+    { x: anchor.x - LABEL_GAP - size.width, y: centered.y },
+  ];
+  const getDistance = ({ x, y }: Point): number => Math.hypot(x - centered.x, y - centered.y);
+  const gridPositions = getGridLines(frame.width)
+    .flatMap((x) => getGridLines(frame.height).map((y) => ({ x, y })))
+    .sort((first, second) => getDistance(first) - getDistance(second));
+
+  return [...adjacentPositions, ...gridPositions].map(({ x, y }) => ({
     x: clamp(x, LABEL_MARGIN, frame.width - size.width - LABEL_MARGIN),
     y: clamp(y, LABEL_MARGIN, frame.height - size.height - LABEL_MARGIN),
     ...size,
   }));
+}
+
+function getGridLines(length: number): number[] {
+  return Array.from({ length: GRID_LINE_COUNT }, (_, index) => (index * length) / GRID_LINE_COUNT);
 }
 
 function getCoveredArea(rectangle: Rectangle, obstacles: Rectangle[]): number {
