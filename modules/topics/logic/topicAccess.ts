@@ -1,0 +1,5 @@
+import type { TopicSummary } from '@/lib/api/schema';
+
+export function isTopicLocked({ isFree }: TopicSummary, isPremium: boolean): boolean {
+  return !isFree && !isPremium;
+}
