@@ -1,0 +1,1 @@
+export { GoalsStep as default } from '@/modules/onboarding/ui/steps/GoalsStep';

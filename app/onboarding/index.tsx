@@ -1,0 +1,1 @@
+export { LanguageStep as default } from '@/modules/onboarding/ui/steps/LanguageStep';

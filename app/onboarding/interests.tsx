@@ -1,0 +1,1 @@
+export { InterestsStep as default } from '@/modules/onboarding/ui/steps/InterestsStep';

@@ -1,0 +1,1 @@
+export { LevelStep as default } from '@/modules/onboarding/ui/steps/LevelStep';

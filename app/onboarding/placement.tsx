@@ -1,0 +1,1 @@
+export { PlacementStep as default } from '@/modules/onboarding/ui/steps/PlacementStep';

@@ -1,0 +1,1 @@
+export { ReminderStep as default } from '@/modules/onboarding/ui/steps/ReminderStep';

@@ -1,0 +1,4 @@
+export interface PickerProps<Value> {
+  value: Value;
+  onChange: (value: Value) => void;
+}

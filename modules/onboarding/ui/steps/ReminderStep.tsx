@@ -1,0 +1,65 @@
+import { Redirect } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { ErrorNotice } from '@/components/Notice';
+import { TextButton } from '@/components/TextButton';
+import { useIs24HourClock } from '@/modules/reminders/data/useIs24HourClock';
+import { useReminderPermission } from '@/modules/reminders/data/useReminderPermission';
+import { formatTime } from '@/modules/reminders/logic/reminderTime';
+import { PermissionNotice } from '@/modules/reminders/ui/PermissionNotice';
+import { ReminderTimePicker } from '@/modules/reminders/ui/ReminderTimePicker';
+
+import { useDraft } from '../../data/draft';
+import { useCreateProfile } from '../../data/useCreateProfile';
+import { StepFrame } from './StepFrame';
+
+export function ReminderStep(): ReactElement {
+  const { draft, updateDraft } = useDraft();
+  const { isRefused, requestPermission } = useReminderPermission();
+  const createProfile = useCreateProfile();
+  const timeText = formatTime(draft.reminderTime, useIs24HourClock());
+
+  // A deep link can skip the earlier steps.
+  const { level } = draft;
+  if (!level || draft.interests.length === 0) return <Redirect href="/onboarding" />;
+
+  const saveProfile = (reminderOn: boolean): void =>
+    createProfile.mutate({ ...draft, level, reminderOn });
+
+  async function saveWithReminder(): Promise<void> {
+    if (await requestPermission()) saveProfile(true);
+  }
+
+  return (
+    <StepFrame
+      stepNumber={5}
+      title="When should we remind you?"
+      subtitle="Once a day, and only if you haven't practised yet."
+      actions={
+        <>
+          {createProfile.error ? (
+            <ErrorNotice error={createProfile.error} />
+          ) : (
+            isRefused && <PermissionNotice />
+          )}
+          <TextButton
+            label="Start without a reminder"
+            isDisabled={createProfile.isPending}
+            onPress={() => saveProfile(false)}
+          />
+          <Button
+            label={`Remind me at ${timeText}`}
+            isLoading={createProfile.isPending}
+            onPress={() => void saveWithReminder()}
+          />
+        </>
+      }
+    >
+      <ReminderTimePicker
+        value={draft.reminderTime}
+        onChange={(reminderTime) => updateDraft({ reminderTime })}
+      />
+    </StepFrame>
+  );
+}

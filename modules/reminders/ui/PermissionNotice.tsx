@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+
+import { Notice } from '@/components/Notice';
+import { TextButton } from '@/components/TextButton';
+import { useServices } from '@/lib/services/ServicesContext';
+
+import { PERMISSION_REFUSED_MESSAGE } from '../data/useReminderPermission';
+
+export function PermissionNotice(): ReactElement {
+  const { openSystemSettings } = useServices();
+  return (
+    <Notice tone="warning" icon="notifications-off" message={PERMISSION_REFUSED_MESSAGE}>
+      <TextButton label="Allow" color="warning" onPress={() => void openSystemSettings()} />
+    </Notice>
+  );
+}
