@@ -16,6 +16,7 @@ from dev.databases import create_temporary_database, ensure_database, get_databa
 from dev.fake_mail import FileMailSender
 from dev.fake_model.application import FakeModel
 from dev.seed.accounts import seed_accounts
+from dev.seed.daily_photos import seed_daily_photos
 from dev.settings import FAKE_MODEL_BASE_URL, DevSettings, load_dev_settings
 from ojeada.application import run_lifespan
 from ojeada.database import migrate_database
@@ -41,6 +42,7 @@ async def seed_and_serve(app: FastAPI, port: int) -> None:
     )
     async with run_lifespan(app):
         await seed_accounts(app.state.context)
+        await seed_daily_photos(app.state.context)
         await uvicorn.Server(config).serve()
 
 

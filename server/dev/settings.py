@@ -14,6 +14,7 @@ class DevSettings(Settings):
     """Defaults to the fake model. The LLM_* variables select a real one."""
 
     port: int = 8000
+    admin_requires_https: bool = False
     llm_base_url: str = FAKE_MODEL_BASE_URL
     llm_api_key: SecretStr = SecretStr("fake-key")
     llm_model: str = "fake-model"
@@ -26,9 +27,13 @@ def load_dev_settings(database_url: str, data_directory: Path) -> DevSettings:
     if not secret_path.exists():
         secret_path.touch(mode=0o600)
         secret_path.write_text(secrets.token_urlsafe(48))
-    return load_settings(
-        DevSettings,
-        database_url=database_url,
-        jwt_secret=secret_path.read_text(),
-        media_directory=data_directory / "media",
-    )
+    overrides = {
+        "database_url": database_url,
+        "jwt_secret": secret_path.read_text(),
+        "media_directory": data_directory / "media",
+    }
+    settings = load_settings(DevSettings, **overrides)
+    if settings.llm_base_url != FAKE_MODEL_BASE_URL:
+        # Exits if LLM_API_KEY or LLM_MODEL would fall back to the fake model's value.
+        load_settings(Settings, **overrides)
+    return settings

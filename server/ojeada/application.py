@@ -3,14 +3,20 @@ from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 
+from ojeada.accounts.jobs import JOBS as ACCOUNT_JOBS
 from ojeada.accounts.router import router as accounts_router
+from ojeada.admin.application import create_admin_app
+from ojeada.admin.jobs import JOBS as ADMIN_JOBS
+from ojeada.admin.pages import ADMIN_PATH
 from ojeada.body_limit import BodyLimitMiddleware
 from ojeada.context import AppContext, Services, create_context
+from ojeada.daily_photos.router import router as daily_photos_router
 from ojeada.dictionary.router import router as dictionary_router
 from ojeada.errors import ErrorResponse, register_error_handlers
 from ojeada.health import router as health_router
 from ojeada.lessons.jobs import JOBS as LESSON_JOBS
 from ojeada.lessons.router import router as lessons_router
+from ojeada.me.jobs import JOBS as DELETION_JOBS
 from ojeada.me.router import router as me_router
 from ojeada.photos.jobs import JOBS as PHOTO_JOBS
 from ojeada.photos.router import router as photos_router
@@ -35,9 +41,18 @@ ROUTERS = (
     speech_router,
     vocabulary_router,
     topics_router,
+    daily_photos_router,
 )
 
-JOBS = (*LESSON_JOBS, *PHOTO_JOBS, *SPEECH_JOBS, *TOPIC_JOBS)
+JOBS = (
+    *ACCOUNT_JOBS,
+    *ADMIN_JOBS,
+    *DELETION_JOBS,
+    *LESSON_JOBS,
+    *PHOTO_JOBS,
+    *SPEECH_JOBS,
+    *TOPIC_JOBS,
+)
 
 
 @asynccontextmanager
@@ -76,4 +91,5 @@ def create_routed_app() -> FastAPI:
 def create_app(settings: Settings, services: Services) -> FastAPI:
     app = create_routed_app()
     app.state.context = create_context(settings, services)
+    app.mount(ADMIN_PATH, create_admin_app(app.state.context))
     return app

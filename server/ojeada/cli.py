@@ -3,6 +3,7 @@ from pathlib import Path
 
 import typer
 
+from ojeada.admin.cli import commands as admin_commands
 from ojeada.application import create_routed_app
 from ojeada.billing.cli import commands as billing_commands
 from ojeada.database import migrate_database
@@ -10,6 +11,7 @@ from ojeada.lessons.cli import commands as lesson_commands
 from ojeada.settings import DatabaseSettings, load_settings
 
 commands = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+commands.add_typer(admin_commands)
 commands.add_typer(billing_commands)
 commands.add_typer(lesson_commands)
 

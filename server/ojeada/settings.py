@@ -3,7 +3,7 @@
 from pathlib import Path
 from typing import Any, Literal, TypeVar
 
-from pydantic import Field, SecretStr, ValidationError
+from pydantic import Field, SecretStr, ValidationError, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict, SettingsError
 
 from ojeada.enums import VoiceId
@@ -14,11 +14,15 @@ HTTP_URL_PATTERN = r"^https?://"
 
 
 class DatabaseSettings(BaseSettings):
-    model_config = SettingsConfigDict(
-        env_file=SERVER_DIRECTORY / ".env", env_ignore_empty=True, extra="ignore"
-    )
+    model_config = SettingsConfigDict(env_file=SERVER_DIRECTORY / ".env", extra="ignore")
 
     database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
+
+    @model_validator(mode="before")
+    @classmethod
+    def drop_empty_values(cls, values: dict[str, Any]) -> dict[str, Any]:
+        """An empty environment variable selects the default, even if server/.env has a value."""
+        return {name: value for name, value in values.items() if value != ""}
 
 
 class Settings(DatabaseSettings):
@@ -51,6 +55,7 @@ class Settings(DatabaseSettings):
     mail_from: str = "Ojeada <no-reply@localhost>"
 
     sign_ups_per_hour: int = Field(default=30, gt=0)
+    admin_requires_https: bool = True
 
 
 SettingsType = TypeVar("SettingsType", bound=BaseSettings)

@@ -3,6 +3,7 @@ import json
 from dev.learners import LearnerOptions, StreakOptions, create_learner
 from dev.seed.learners import seed_free_learner, seed_premium_learner
 from ojeada.accounts.service import find_user_by_email
+from ojeada.admin.operators import find_operator, save_operator
 from ojeada.billing.models import Tier
 from ojeada.context import AppContext
 from ojeada.enums import Level
@@ -32,3 +33,9 @@ async def seed_accounts(context: AppContext) -> None:
         learner = await create_learner(context, options, email, password)
         if seed_sample_data:
             await seed_sample_data(context, learner.user)
+
+    operator = ACCOUNTS["operator"]
+    async with context.session_factory() as session:
+        if await find_operator(session, operator["email"]) is None:
+            await save_operator(session, operator["email"], operator["password"])
+            await session.commit()

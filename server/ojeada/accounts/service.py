@@ -1,3 +1,4 @@
+from typing import Protocol, TypeVar
 from uuid import UUID
 
 from sqlalchemy.exc import IntegrityError
@@ -10,7 +11,14 @@ from ojeada.accounts.passwords import hash_password, verify_password
 from ojeada.accounts.tokens import revoke_all_tokens
 from ojeada.clock import get_current_time
 from ojeada.errors import ConflictError, UnauthorizedError
-from ojeada.rate_limits.service import clear_attempts, count_attempts
+from ojeada.rate_limits.service import RateLimit, clear_attempts, count_attempts
+
+
+class PasswordAccount(Protocol):
+    password_hash: str
+
+
+Account = TypeVar("Account", bound=PasswordAccount)
 
 
 class EmailTakenError(ConflictError):
@@ -44,19 +52,25 @@ async def create_user(session: AsyncSession, email: str, password: str) -> User:
     return user
 
 
-async def authenticate_user(session: AsyncSession, email: str, password: str) -> User:
-    """Return the user with these credentials, or raise InvalidCredentialsError or RateLimitError.
+async def verify_credentials(
+    session: AsyncSession, limit: RateLimit, email: str, password: str, account: Account | None
+) -> Account:
+    """Return `account` if `password` matches, or raise InvalidCredentialsError or RateLimitError.
 
-    The attempt is committed before the check, so concurrent guesses cannot exceed the limit.
+    The attempt is committed before the check, so concurrent guesses cannot exceed `limit`.
     """
-    await count_attempts(session, SIGN_IN_LIMIT, email)
-    user = await find_user_by_email(session, email)
+    await count_attempts(session, limit, email)
     await session.commit()
-    is_match = await verify_password(password, user.password_hash if user else None)
-    if user is None or not is_match:
+    is_match = await verify_password(password, account.password_hash if account else None)
+    if account is None or not is_match:
         raise InvalidCredentialsError
-    await clear_attempts(session, SIGN_IN_LIMIT, email)
-    return user
+    await clear_attempts(session, limit, email)
+    return account
+
+
+async def authenticate_user(session: AsyncSession, email: str, password: str) -> User:
+    user = await find_user_by_email(session, email)
+    return await verify_credentials(session, SIGN_IN_LIMIT, email, password, user)
 
 
 async def mark_user_deleted(session: AsyncSession, user: User) -> None:

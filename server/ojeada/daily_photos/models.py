@@ -8,11 +8,12 @@ from typing_extensions import TypedDict
 
 
 class TaggedObject(TypedDict):
-    """`labelEs` is an article and a lemma. `polygon` holds [x, y] pairs from 0 to 1."""
+    """`labelEs` is an article and a lemma. Points are [x, y] pairs from 0 to 1."""
 
     labelEs: str
     labelEn: str
     polygon: list[list[float]]
+    position: list[float]
 
 
 class DailyPhoto(SQLModel, table=True):

@@ -74,3 +74,8 @@ async def count_attempts(
 async def clear_attempts(session: AsyncSession, limit: RateLimit, subject: UUID | str) -> None:
     key = build_counter_key(limit, subject)
     await session.exec(delete(RateLimitCounter).where(col(RateLimitCounter.key) == key))
+
+
+async def delete_expired_counters(session: AsyncSession) -> None:
+    is_expired = col(RateLimitCounter.expires_at) <= get_current_time()
+    await session.exec(delete(RateLimitCounter).where(is_expired))

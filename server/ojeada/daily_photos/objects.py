@@ -1,0 +1,49 @@
+"""Presents an operator's tagged objects as word senses in a learner's language."""
+
+import logging
+
+from ojeada.accounts.models import User
+from ojeada.context import AppContext
+from ojeada.daily_photos.labels import parse_spanish_label
+from ojeada.daily_photos.models import TaggedObject
+from ojeada.daily_photos.schemas import DailyObject
+from ojeada.dictionary.tasks import TranslationSource
+from ojeada.dictionary.translation import translate_texts
+from ojeada.enums import Article, NativeLanguage, PartOfSpeech
+from ojeada.llm.errors import ModelError
+from ojeada.photos.schemas import Position
+from ojeada.rate_limits.service import RateLimitError
+
+logger = logging.getLogger(__name__)
+
+
+def build_daily_object(tagged: TaggedObject, translation: str) -> DailyObject:
+    noun = parse_spanish_label(tagged["labelEs"])
+    verb = "están" if noun.article in (Article.LOS, Article.LAS) else "está"
+    return DailyObject(
+        lemma=noun.lemma,
+        part_of_speech=PartOfSpeech.NOUN,
+        article=noun.article,
+        gender=noun.gender,
+        translation=translation,
+        example=f"Aquí {verb} {noun.label}.",
+        position=Position(x=tagged["position"][0], y=tagged["position"][1]),
+        polygon=[(x, y) for x, y in tagged["polygon"]],
+    )
+
+
+async def translate_objects(
+    context: AppContext, user: User, objects: list[TaggedObject]
+) -> tuple[NativeLanguage, list[DailyObject]]:
+    """Return the objects and their language, which is English if the translation fails."""
+    language = user.effective_profile.native_language
+    sources = [
+        TranslationSource(english=tagged["labelEn"], spanish=tagged["labelEs"])
+        for tagged in objects
+    ]
+    try:
+        translations = await translate_texts(context, user, sources, language)
+    except (ModelError, RateLimitError) as error:
+        logger.warning("Translating daily labels into %s failed: %s", language, error.code)
+        language, translations = NativeLanguage.ENGLISH, [source.english for source in sources]
+    return language, list(map(build_daily_object, objects, translations))
