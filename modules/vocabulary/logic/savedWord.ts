@@ -1,30 +1,38 @@
-export type Box = 1 | 2 | 3 | 4 | 5;
+import type { Word, WordSense } from '@/lib/api/schema';
+import { toWordForm } from '@/lib/spanish/tokenize';
 
-export type WordSense = {
-  lemma: string;
-  partOfSpeech: string;
-  article: string | null;
-  gender: string | null;
-  translation: string;
-};
-
-export type SavedWord = WordSense & {
-  id: string;
-  translationLanguage: string;
-  example: string;
-  exampleForm: string | null;
-  sourceLessonId: string | null;
-  photo: { id: string; width: number; height: number } | null;
-  position: { x: number; y: number } | null;
-  box: Box;
-  dueAt: string;
-  lapseCount: number;
-  createdAt: string;
-};
-
+export type { WordSense };
+export type SavedWord = Word;
+export type Box = SavedWord['box'];
 export type WordSchedule = Pick<SavedWord, 'box' | 'dueAt' | 'lapseCount'>;
+
+/** The fields that make a word unique in one learner's list. */
+export type WordIdentity = Pick<WordSense, 'lemma' | 'partOfSpeech' | 'gender'>;
 
 /** Returns the lemma with its article, such as "la taza". */
 export function formatHeadword({ article, lemma }: Pick<WordSense, 'article' | 'lemma'>): string {
   return article ? `${article} ${lemma}` : lemma;
+}
+
+/** Returns "noun · feminine" or "verb". */
+export function formatGrammar({ partOfSpeech, gender }: WordIdentity): string {
+  return gender ? `${partOfSpeech} · ${gender}` : partOfSpeech;
+}
+
+export function findSavedWord(
+  words: readonly SavedWord[],
+  { lemma, partOfSpeech, gender }: WordIdentity,
+): SavedWord | undefined {
+  const lemmaKey = toWordForm(lemma);
+  return words.find(
+    (word) =>
+      word.partOfSpeech === partOfSpeech &&
+      word.gender === gender &&
+      word.lemma.toLowerCase() === lemmaKey,
+  );
+}
+
+/** `limit` is null for a learner with no limit. */
+export function isAtWordLimit(wordCount: number, limit: number | null): boolean {
+  return limit !== null && wordCount >= limit;
 }
