@@ -110,7 +110,8 @@ async def _check_photo(model: ModelClient, learner: LearnerContext, data: bytes,
 
 
 async def _assess_text(model: ModelClient, document: CorrectionInput) -> Assessment:
-    return build_assessment(document.text, await model.generate(CORRECTION_TASK, document))
+    output = await model.generate(CORRECTION_TASK, document)
+    return build_assessment(document.text, output)
 
 
 async def _run_stage(model: ModelClient, name: str, stage: Awaitable[ResultT]) -> ResultT:

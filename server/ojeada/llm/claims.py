@@ -49,9 +49,9 @@ async def hold_claim(
         await session.commit()
 
 
-async def _try_claim(session: AsyncSession, key: str, token: UUID, timeout: timedelta) -> bool:
+async def _try_claim(session: AsyncSession, key: str, token: UUID, duration: timedelta) -> bool:
     now = get_current_time()
-    lease = {"token": token, "expires_at": now + timeout + EXPIRY_MARGIN}
+    lease = {"token": token, "expires_at": now + duration + EXPIRY_MARGIN}
     statement = (
         insert(WorkClaim)
         .values(key=key, **lease)

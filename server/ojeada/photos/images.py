@@ -41,7 +41,7 @@ async def normalize_image_in_thread(data: bytes) -> NormalizedImage:
 
 
 def normalize_image(data: bytes, long_edge: int = LONG_EDGE_PIXELS) -> NormalizedImage:
-    """Return `data` as a JPEG of at most `long_edge` pixels; raise a 413 or 422 error if unusable."""
+    """Return `data` as a JPEG of at most `long_edge` pixels, or raise a 413 or 422 error."""
     if len(data) > MAX_UPLOAD_BYTES:
         raise PhotoTooLargeError
     try:

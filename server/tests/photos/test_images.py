@@ -120,6 +120,7 @@ def test_long_edge_is_at_most_1280_pixels(size, expected_size):
     assert (image.width, image.height) == expected_size
 
 
+@pytest.mark.filterwarnings("ignore::PIL.Image.DecompressionBombWarning")
 @pytest.mark.parametrize("edge", [8000, 10000, 60000])
 def test_small_file_with_too_many_pixels_is_refused_before_decoding(edge):
     with pytest.raises(ImageTooLargeError):
