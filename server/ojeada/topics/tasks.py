@@ -1,20 +1,10 @@
 """The three concurrent model calls that write a custom topic."""
 
-from typing import TypeVar
-
 from pydantic import field_validator
 
 from ojeada.dictionary.tasks import SenseOutput
-from ojeada.llm.task import ModelOutput, ModelTask, Text
+from ojeada.llm.task import ModelOutput, ModelTask, Text, trim_items
 from ojeada.teaching.learner import LearnerInput
-
-ItemT = TypeVar("ItemT")
-
-
-def trim_items(items: list[ItemT], minimum: int, maximum: int) -> list[ItemT]:
-    if len(items) < minimum:
-        raise ValueError(f"expected at least {minimum} items, got {len(items)}")
-    return items[:maximum]
 
 
 class TopicInput(LearnerInput):
