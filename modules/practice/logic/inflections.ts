@@ -47,20 +47,20 @@ const IRREGULAR_STEMS: Record<string, string> = {
 };
 
 /** Words whose stems are too short or too irregular for the rules above. */
-const IRREGULAR_FORMS: Record<string, string> = {
-  ser: 'soy|eres|es|somos|sois|son|(?:er|se)a(?:s|n|mos|is)?|fu[ei].*|ser.*|sido|siendo',
-  ir: 'voy|va(?:ya)?(?:s|n|mos?|is)?|ve|id|ib.+|fu[ei].*|ir.*|ido|yendo',
-  dar: 'doy|d[ae](?:s|n|mos|is|d)?|di(?:o|ste|mos|steis|er.+)?|da[brn].*|dad[oa]s?',
-  ver: 'veo|ve[ai]?a?(?:s|n|mos|is|d)?|vi(?:o|ste|mos|steis|er.+|endo)?|ver.*|vist[oa]s?',
-  reir: 'r(?:e|i|ei)(?:[aeo](?:s|n|mos|is)?|r.*|endo|eron|ste|mos|do)?',
-  grande: 'gran|grandes?|grandisim[oa]s?',
-};
+const IRREGULAR_FORMS = new Map([
+  ['ser', 'soy|eres|es|somos|sois|son|(?:er|se)a(?:s|n|mos|is)?|fu[ei].*|ser.*|sido|siendo'],
+  ['ir', 'voy|va(?:ya)?(?:s|n|mos?|is)?|ve|id|ib.+|fu[ei].*|ir.*|ido|yendo'],
+  ['dar', 'doy|d[ae](?:s|n|mos|is|d)?|di(?:o|ste|mos|steis|er.+)?|da[brn].*|dad[oa]s?'],
+  ['ver', 'veo|ve[ai]?a?(?:s|n|mos|is|d)?|vi(?:o|ste|mos|steis|er.+|endo)?|ver.*|vist[oa]s?'],
+  ['reir', 'r(?:e|i|ei)(?:[aeo](?:s|n|mos|is)?|r.*|endo|eron|ste|mos|do)?'],
+  ['grande', 'gran|grandes?|grandisim[oa]s?'],
+]);
 
 /** Returns a pattern that matches `lemma` and its inflected forms. It may match too much. */
 export function buildInflectionPattern(lemma: string, isVerb: boolean): RegExp {
   const infinitive = isVerb ? /^(.*[aei]r)(?:se)?$/.exec(lemma)?.[1] : undefined;
   const forms =
-    IRREGULAR_FORMS[infinitive ?? lemma] ??
+    IRREGULAR_FORMS.get(infinitive ?? lemma) ??
     (infinitive ? buildVerbForms(infinitive) : buildNominalForms(lemma));
   return new RegExp(`^(?:${forms})${infinitive ? CLITICS : ''}$`);
 }

@@ -12,6 +12,7 @@ describe('hideWordInExample', () => {
     ['luz', 'noun', 'Las luces brillan.', 'Las _ brillan.'],
     ['gato', 'noun', 'La gata cuida al gatito.', 'La _ cuida al _.'],
     ['casa', 'noun', 'Casi llego a casa.', 'Casi llego a _.'],
+    ['constructor', 'noun', 'Son constructores.', 'Son _.'],
     ['bueno', 'adjective', 'Un buen día, buenas noches.', 'Un _ día, _ noches.'],
     ['jugar', 'verb', 'El gato juega, y yo jugué.', 'El gato _, y yo _.'],
     ['dormir', 'verb', 'Duerme; está durmiendo.', '_; está _.'],
