@@ -1,13 +1,12 @@
 import type { SavedWord } from '@/modules/vocabulary/logic/savedWord';
 
+import { COMMON_WORD_LANGUAGE } from './commonWords';
 import { type DistractorSource, pickDistractors } from './distractors';
 import type { Direction, Exercise, PracticeMode, WordOption } from './exercise';
 import { shuffleItems } from './random';
 
 const DISTRACTOR_COUNT = 3;
 const BOARD_PAIR_COUNT = 5;
-/** The language in which the common words are always available. */
-const FALLBACK_LANGUAGE = 'en';
 
 /** Returns the exercises that ask each of `words` once. */
 export function buildExercises(
@@ -76,7 +75,7 @@ function buildOptions(
       answer,
       shownWords: [answer, ...distractors],
       count: DISTRACTOR_COUNT - distractors.length,
-      language: FALLBACK_LANGUAGE,
+      language: COMMON_WORD_LANGUAGE,
       isSpoken,
     },
     { ...source, savedWords: [] },

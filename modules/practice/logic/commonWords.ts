@@ -2,6 +2,8 @@ import type { WordSense } from '@/modules/vocabulary/logic/savedWord';
 
 import type { WordOption } from './exercise';
 
+export const COMMON_WORD_LANGUAGE = 'en';
+
 // Each word has one main sense and no frequent synonym, so it is a fair wrong option even beside
 // a word whose meaning is in another language.
 const MASCULINE_NOUNS = {
@@ -59,7 +61,7 @@ const ADVERBS = {
   también: 'also, too',
 };
 
-/** Unscored words that fill options and boards when too few words are saved. Meanings: English. */
+/** Unscored words that fill options and boards when too few words are saved. */
 export const COMMON_WORDS: readonly WordOption[] = [
   ...buildOptions(MASCULINE_NOUNS, { partOfSpeech: 'noun', article: 'el', gender: 'masculine' }),
   ...buildOptions(FEMININE_NOUNS, { partOfSpeech: 'noun', article: 'la', gender: 'feminine' }),
@@ -70,7 +72,7 @@ export const COMMON_WORDS: readonly WordOption[] = [
 
 /** Returns the common words that `findSenses` knows, with their meanings in `language`. */
 export function translateCommonWords(
-  language: string,
+  language: WordOption['translationLanguage'],
   findSenses: (lemma: string) => readonly WordSense[] | undefined,
 ): WordOption[] {
   return COMMON_WORDS.flatMap((word) => {
@@ -90,7 +92,7 @@ function buildOptions(
     id: `common-${lemma}`,
     lemma,
     translation,
-    translationLanguage: 'en',
+    translationLanguage: COMMON_WORD_LANGUAGE,
     photo: null,
   }));
 }

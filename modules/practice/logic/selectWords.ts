@@ -6,6 +6,8 @@ export const SESSION_WORD_COUNT = 10;
 /** The saved words that sessions draw from: a filter and search, optionally within `wordIds`. */
 export type PracticeScope = WordCriteria & { wordIds?: readonly string[] };
 
+export const ALL_WORDS_SCOPE: PracticeScope = { filter: 'all', query: '' };
+
 export function filterScopeWords(
   words: readonly SavedWord[],
   scope: PracticeScope,

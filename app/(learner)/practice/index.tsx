@@ -1,0 +1,1 @@
+export { PracticePickerScreen as default } from '@/modules/practice/ui/picker/PracticePickerScreen';

@@ -1,0 +1,1 @@
+export { PracticeSessionScreen as default } from '@/modules/practice/ui/PracticeSessionScreen';

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { formatHeadword, type SavedWord } from '@/modules/vocabulary/logic/savedWord';
+import { Headword } from '@/modules/vocabulary/ui/Headword';
+import { SpanishText } from '@/modules/vocabulary/ui/SpanishText';
+
+import { findFormsInExample } from '../../logic/exampleSentence';
+import { ExampleBox } from './ExampleBox';
+import { SpeakButtons } from './SpeakButtons';
+import { WordBackdrop } from './WordBackdrop';
+import { WordPhoto } from './WordPhoto';
+
+export function FlashcardBack({ word }: { word: SavedWord }): ReactElement {
+  const headword = formatHeadword(word);
+  const source = { photo: word.photo, objects: [word] };
+  return (
+    <>
+      {word.photo ? (
+        <>
+          <WordPhoto word={word} style={styles.picture} />
+          <View style={styles.text}>
+            <Headword word={word} isCentered />
+            <AppText variant="reading" color="textMuted" isCentered>
+              {word.translation}
+            </AppText>
+          </View>
+        </>
+      ) : (
+        <WordBackdrop photo={null} style={styles.picture}>
+          <View style={styles.text}>
+            <SpanishText
+              text={headword}
+              source={source}
+              variant="display"
+              color="onHero"
+              isCentered
+            />
+            <AppText variant="reading" color="onHeroMuted" isCentered>
+              {word.translation}
+            </AppText>
+          </View>
+        </WordBackdrop>
+      )}
+      <SpeakButtons text={headword} />
+      {word.example !== '' && (
+        <ExampleBox>
+          <SpanishText
+            text={word.example}
+            source={source}
+            boldWords={findFormsInExample(word)}
+            isCentered
+          />
+        </ExampleBox>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { flexGrow: 1, minHeight: 120 },
+  text: { maxWidth: '100%' },
+});

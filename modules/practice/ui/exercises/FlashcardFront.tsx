@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import * as z from 'zod/mini';
+
+import { AppText } from '@/components/AppText';
+import { TextButton } from '@/components/TextButton';
+import { Touchable } from '@/components/Touchable';
+import { spacing } from '@/constants/theme';
+import { useStoredState } from '@/lib/storage/useStoredState';
+import { formatHeadword, type SavedWord } from '@/modules/vocabulary/logic/savedWord';
+
+import { hideWordInExample } from '../../logic/exampleSentence';
+import { ExampleBox } from './ExampleBox';
+import { Prompt, type PromptProps } from './Prompt';
+import { SpeakButtons } from './SpeakButtons';
+import { WordBackdrop } from './WordBackdrop';
+import { WordPhoto } from './WordPhoto';
+
+interface FlashcardFrontProps {
+  word: SavedWord;
+  onFlip: () => void;
+}
+
+export function FlashcardFront({ word, onFlip }: FlashcardFrontProps): ReactElement {
+  const [isSpanishFirst, setIsSpanishFirst] = useStoredState(
+    'flashcards.isSpanishFirst',
+    z.boolean(),
+    false,
+  );
+  const headword = formatHeadword(word);
+  const example = isSpanishFirst ? word.example : hideWordInExample(word);
+  const promptProps: PromptProps = isSpanishFirst
+    ? { instruction: 'What does it mean?', text: headword, isSpanish: true }
+    : { instruction: 'How do you say', text: word.translation };
+
+  return (
+    <>
+      <Touchable accessibilityHint="Shows the answer" onPress={onFlip} style={styles.face}>
+        {word.photo && !isSpanishFirst ? (
+          <>
+            <WordPhoto word={word} style={styles.picture} />
+            <Prompt {...promptProps} isCentered />
+          </>
+        ) : (
+          <WordBackdrop photo={word.photo} style={styles.picture}>
+            <Prompt {...promptProps} isCentered isOnHero />
+          </WordBackdrop>
+        )}
+        {example ? (
+          <ExampleBox>
+            <AppText isSpanish isCentered>
+              {example}
+            </AppText>
+          </ExampleBox>
+        ) : null}
+      </Touchable>
+      {isSpanishFirst && <SpeakButtons text={headword} />}
+      <TextButton
+        label={isSpanishFirst ? 'Show meaning first' : 'Show Spanish first'}
+        icon="swap-horizontal"
+        color="textMuted"
+        onPress={() => setIsSpanishFirst(!isSpanishFirst)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  face: { flexGrow: 1, gap: spacing.lg },
+  picture: { flexGrow: 1, minHeight: 120 },
+});

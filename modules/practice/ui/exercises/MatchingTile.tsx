@@ -1,0 +1,107 @@
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { AppText } from '@/components/AppText';
+import { Icon, type IconName } from '@/components/Icon';
+import { useColors } from '@/components/themedStyles';
+import { Touchable } from '@/components/Touchable';
+import { type ColorName, durations, radii, sizes, spacing } from '@/constants/theme';
+
+export type TileState = 'idle' | 'selected' | 'matched' | 'mismatched';
+
+const SHAKE_OFFSETS = [-7, 7, -4, 0];
+const MATCHED_SCALE = 0.95;
+/** Longer labels are set smaller, so that they fit half of a 320-point screen. */
+const MAX_ROW_LABEL_LENGTH = 14;
+
+const APPEARANCES: Record<
+  TileState,
+  { background: ColorName; border: ColorName; text: ColorName; icon?: IconName }
+> = {
+  idle: { background: 'surface', border: 'border', text: 'text' },
+  selected: { background: 'infoTint', border: 'info', text: 'info' },
+  matched: {
+    background: 'primaryTint',
+    border: 'primaryTint',
+    text: 'primary',
+    icon: 'checkmark-circle',
+  },
+  mismatched: { background: 'dangerTint', border: 'danger', text: 'danger', icon: 'close-circle' },
+};
+
+interface MatchingTileProps {
+  label: string;
+  state: TileState;
+  isSpanish: boolean;
+  isDisabled: boolean;
+  onPress: () => void;
+}
+
+export function MatchingTile({
+  label,
+  state,
+  isSpanish,
+  isDisabled,
+  onPress,
+}: MatchingTileProps): ReactElement {
+  const colors = useColors();
+  const { background, border, text, icon } = APPEARANCES[state];
+  const offsetX = useSharedValue(0);
+
+  useEffect(() => {
+    if (state !== 'mismatched') return;
+    const duration = durations.slow / SHAKE_OFFSETS.length;
+    offsetX.set(withSequence(...SHAKE_OFFSETS.map((offset) => withTiming(offset, { duration }))));
+  }, [offsetX, state]);
+  const motionStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: offsetX.get() },
+      { scale: withTiming(state === 'matched' ? MATCHED_SCALE : 1, { duration: durations.fast }) },
+    ],
+  }));
+
+  return (
+    <Animated.View style={[styles.cell, motionStyle]}>
+      <Touchable
+        aria-label={state === 'idle' ? label : `${label}, ${state}`}
+        accessibilityLanguage={isSpanish ? 'es' : undefined}
+        disabled={isDisabled}
+        onPress={onPress}
+        style={[styles.tile, { backgroundColor: colors[background], borderColor: colors[border] }]}
+      >
+        <AppText
+          variant={label.length > MAX_ROW_LABEL_LENGTH ? 'label' : 'row'}
+          color={text}
+          isCentered
+        >
+          {label}
+        </AppText>
+        {icon && (
+          <View style={styles.icon}>
+            <Icon name={icon} size={16} color={text} />
+          </View>
+        )}
+      </Touchable>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { flexGrow: 1 },
+  tile: {
+    flexGrow: 1,
+    minHeight: sizes.button + spacing.sm,
+    justifyContent: 'center',
+    padding: spacing.sm,
+    borderRadius: radii.button,
+    borderWidth: 2,
+    borderBottomWidth: sizes.buttonEdge,
+  },
+  icon: { position: 'absolute', top: spacing.xs, right: spacing.xs },
+});

@@ -1,0 +1,122 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { FeedbackPanel } from '@/components/FeedbackPanel';
+import { spacing } from '@/constants/theme';
+import { playOutcomeHaptic, playSelectionHaptic } from '@/lib/feedback/haptics';
+import { formatHeadword } from '@/modules/vocabulary/logic/savedWord';
+import { openWordSheet } from '@/modules/vocabulary/ui/openWordSheet';
+
+import type { MatchingExercise, WordOption } from '../../logic/exercise';
+import { isBoardComplete, type MatchingBoard, matchTiles } from '../../logic/matchingBoard';
+import { computeProgress } from '../../logic/sessionProgress';
+import { ExerciseScreen, type ExerciseViewProps } from './ExerciseScreen';
+import { MatchingTile, type TileState } from './MatchingTile';
+import { Prompt } from './Prompt';
+
+const MISMATCH_DISPLAY_MS = 700;
+/** Leaves room for the heading and the feedback panel. */
+const TILE_HEIGHT_FRACTION = 0.115;
+
+type Side = 'spanish' | 'meaning';
+/** Holds both sides only while a mismatch is shown. */
+type Selection = Partial<Record<Side, WordOption>>;
+
+export function MatchingView({
+  exercise,
+  controller,
+}: ExerciseViewProps<MatchingExercise>): ReactElement {
+  const [board, setBoard] = useState<MatchingBoard>({
+    meaningTiles: exercise.meaningTiles,
+    matchedWordIds: [],
+  });
+  const [selection, setSelection] = useState<Selection>({});
+  const isMismatch = selection.spanish !== undefined && selection.meaning !== undefined;
+  const tileHeight = useWindowDimensions().height * TILE_HEIGHT_FRACTION;
+  const isComplete = isBoardComplete(board);
+
+  useEffect(() => {
+    if (!isMismatch) return;
+    const timer = setTimeout(() => setSelection({}), MISMATCH_DISPLAY_MS);
+    return () => clearTimeout(timer);
+  }, [isMismatch]);
+
+  function selectTile(side: Side, tile: WordOption): void {
+    const keptSelection = isMismatch ? {} : selection;
+    const nextSelection = {
+      ...keptSelection,
+      [side]: keptSelection[side] === tile ? undefined : tile,
+    };
+    const { spanish, meaning } = nextSelection;
+    if (!spanish || !meaning) {
+      playSelectionHaptic();
+      setSelection(nextSelection);
+      return;
+    }
+    const matchedBoard = matchTiles(board, spanish, meaning);
+    controller.answerWord(spanish.id, matchedBoard !== null);
+    playOutcomeHaptic(matchedBoard ? 'correct' : 'incorrect');
+    AccessibilityInfo.announceForAccessibility(matchedBoard ? 'Matched' : 'Not a pair');
+    setBoard(matchedBoard ?? board);
+    setSelection(matchedBoard ? {} : nextSelection);
+  }
+
+  function getTileState(side: Side, tile: WordOption): TileState {
+    if (board.matchedWordIds.includes(tile.id)) return 'matched';
+    if (selection[side] !== tile) return 'idle';
+    return isMismatch ? 'mismatched' : 'selected';
+  }
+
+  function renderColumn(side: Side, tiles: readonly WordOption[]): ReactElement {
+    const isSpanish = side === 'spanish';
+    return (
+      <View
+        role="group"
+        aria-label={isSpanish ? 'Spanish words' : 'Meanings'}
+        style={styles.column}
+      >
+        {tiles.map((tile, index) => (
+          <MatchingTile
+            key={index}
+            label={isSpanish ? formatHeadword(tile) : tile.translation}
+            state={getTileState(side, tile)}
+            isSpanish={isSpanish}
+            isDisabled={getTileState(side, tile) === 'matched' && !isComplete}
+            onPress={() =>
+              isComplete
+                ? openWordSheet({ sense: tile, source: { photo: tile.photo } })
+                : selectTile(side, tile)
+            }
+          />
+        ))}
+      </View>
+    );
+  }
+
+  const { exerciseNumber, roundExerciseCount } = computeProgress(controller.session);
+  const boardLabel =
+    roundExerciseCount > 1 ? ` · Board ${exerciseNumber} of ${roundExerciseCount}` : '';
+  const footer = isComplete && (
+    <FeedbackPanel
+      outcome="correct"
+      title="All matched"
+      actions={<Button label="Continue" onPress={controller.advanceExercise} />}
+    />
+  );
+
+  return (
+    <ExerciseScreen session={controller.session} footer={footer}>
+      <Prompt instruction={`Matching${boardLabel}`} text="Tap the pairs" />
+      <View style={[styles.board, { minHeight: tileHeight * board.meaningTiles.length }]}>
+        {renderColumn('spanish', exercise.spanishTiles)}
+        {renderColumn('meaning', board.meaningTiles)}
+      </View>
+    </ExerciseScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  board: { flexDirection: 'row', gap: spacing.md },
+  column: { flex: 1, gap: spacing.md },
+});
