@@ -1,4 +1,4 @@
-import { useMe } from '@/modules/auth/data/me.queries';
+import { useProfile } from '@/modules/auth/data/learner';
 import { useCachedSenses } from '@/modules/vocabulary/data/useCachedSenses';
 
 import { COMMON_WORD_LANGUAGE, COMMON_WORDS, translateCommonWords } from '../logic/commonWords';
@@ -9,7 +9,7 @@ const NO_LEMMAS: string[] = [];
 
 /** Returns the bundled words, plus those already cached in the native language. Never waits. */
 export function useCommonWords(): WordOption[] {
-  const language = useMe().profile?.nativeLanguage ?? COMMON_WORD_LANGUAGE;
+  const language = useProfile().nativeLanguage;
   const senses = useCachedSenses(language === COMMON_WORD_LANGUAGE ? NO_LEMMAS : COMMON_LEMMAS);
   return [...COMMON_WORDS, ...translateCommonWords(language, (lemma) => senses.get(lemma))];
 }

@@ -7,7 +7,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Skeleton } from '@/components/Skeleton';
 import { StateView } from '@/components/StateView';
-import { useIsPremium } from '@/modules/auth/data/me.queries';
+import { useIsPremium } from '@/modules/auth/data/learner';
 import { openPaywall } from '@/modules/billing/ui/openPaywall';
 import { useSavedWords } from '@/modules/vocabulary/data/useSavedWords';
 

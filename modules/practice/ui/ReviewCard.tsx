@@ -12,7 +12,7 @@ import { Touchable } from '@/components/Touchable';
 import { spacing } from '@/constants/theme';
 import { useToday } from '@/lib/dates/useToday';
 import { formatCount } from '@/lib/text/formatCount';
-import { useIsPremium } from '@/modules/auth/data/me.queries';
+import { useIsPremium } from '@/modules/auth/data/learner';
 import { useSavedWords } from '@/modules/vocabulary/data/useSavedWords';
 import { countWords } from '@/modules/vocabulary/logic/wordStatus';
 

@@ -7,7 +7,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Skeleton } from '@/components/Skeleton';
 import { useToday } from '@/lib/dates/useToday';
-import { useIsPremium } from '@/modules/auth/data/me.queries';
+import { useIsPremium } from '@/modules/auth/data/learner';
 import { openPaywall } from '@/modules/billing/ui/openPaywall';
 import { useSavedWords } from '@/modules/vocabulary/data/useSavedWords';
 import type { SavedWord } from '@/modules/vocabulary/logic/savedWord';
