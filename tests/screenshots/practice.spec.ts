@@ -22,7 +22,11 @@ const PLAIN_WORDS = [
 const formatHeadword = ({ article, lemma }) => `${article} ${lemma}`;
 
 /** Opens `path` for a learner who has `photoWordCount` words from a photo, then `plainWords`. */
-async function openWithWords(page, path, { photoWordCount = 0, plainWords = [], tier = 'premium' }) {
+async function openWithWords(
+  page,
+  path,
+  { photoWordCount = 0, plainWords = [], tier = 'premium' },
+) {
   const learner = await createLearner({ tier, streak: { current: 4, lastActiveDaysAgo: 1 } });
   const photoWords = (await readPhotoWords(learner, 'cafe-espresso.jpg')).slice(0, photoWordCount);
   const words = [...photoWords, ...plainWords];

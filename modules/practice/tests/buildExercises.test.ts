@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildExercises } from '../logic/buildExercises';
 import { COMMON_WORDS, translateCommonWords } from '../logic/commonWords';

@@ -11,7 +11,14 @@ const GENDERS = { el: 'masculine', la: 'feminine' };
 
 export function buildNoun(headword: string, translation: string, overrides = {}) {
   const [article, lemma] = headword.split(' ');
-  return { lemma, article, gender: GENDERS[article], partOfSpeech: 'noun', translation, ...overrides };
+  return {
+    lemma,
+    article,
+    gender: GENDERS[article],
+    partOfSpeech: 'noun',
+    translation,
+    ...overrides,
+  };
 }
 
 /** Saves `words` as overdue by 20 days or more, so that a session asks them in this order. */
