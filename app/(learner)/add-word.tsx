@@ -1,0 +1,1 @@
+export { AddWordScreen as default } from '@/modules/vocabulary/ui/AddWordScreen';

@@ -1,0 +1,1 @@
+export { WordDetailScreen as default } from '@/modules/vocabulary/ui/WordDetailScreen';
