@@ -1,0 +1,64 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { queryClient } from '@/lib/query/queryClient';
+import { buildSavedWord } from '@/tests/factories/savedWord';
+import { renderWithProviders } from '@/tests/utils/renderWithProviders';
+
+import { getSavedWords } from '../data/useSavedWords';
+import { wordsQuery } from '../data/words.queries';
+import { SpanishText } from '../ui/SpanishText';
+import { WordSheetHost } from '../ui/WordSheetHost';
+
+const photo = { id: 'photo-id', width: 1280, height: 960 };
+const cup = buildSavedWord({ position: { x: 0.2, y: 0.4 } });
+
+function renderText(props = {}) {
+  queryClient.setQueryData(wordsQuery.queryKey, []);
+  const deviceSpeech = { speak: jest.fn(async () => 'finished'), stop: jest.fn() };
+  renderWithProviders(
+    <>
+      <SpanishText
+        text="Es de día. Hay dos tazas aquí."
+        source={{ photo, objects: [cup], lessonId: 'lesson-id' }}
+        {...props}
+      />
+      <WordSheetHost />
+    </>,
+    { services: { deviceSpeech, audioPlayer: { stop: jest.fn() } } },
+  );
+  return { deviceSpeech };
+}
+
+it('plays a tapped word and shows its lemma', async () => {
+  const { deviceSpeech } = renderText();
+
+  fireEvent.press(screen.getByRole('link', { name: 'tazas' }));
+
+  expect(await screen.findByRole('heading', { name: 'la taza' })).toBeOnTheScreen();
+  expect(deviceSpeech.speak).toHaveBeenCalledWith('tazas', expect.anything());
+});
+
+it('saves a word with its sentence, photo, marker and lesson', async () => {
+  renderText();
+  fireEvent.press(screen.getByRole('link', { name: 'tazas' }));
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Save word' }));
+
+  await screen.findByText('Saved to your words');
+  expect(getSavedWords()).toMatchObject([
+    {
+      lemma: 'taza',
+      example: 'Hay dos tazas aquí.',
+      exampleForm: 'tazas',
+      photo,
+      position: cup.position,
+      sourceLessonId: 'lesson-id',
+    },
+  ]);
+});
+
+it('has no tappable word where that would reveal an answer', () => {
+  renderText({ isTappable: false });
+
+  expect(screen.queryAllByRole('link')).toEqual([]);
+});
