@@ -1,11 +1,5 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
@@ -14,8 +8,8 @@ import { Touchable } from '@/components/Touchable';
 import { type ColorName, radii, sizes, spacing } from '@/constants/theme';
 
 import { SLOW_RATE, useSpeech } from '../data/useSpeech';
+import { Ripple } from './Ripple';
 
-const RIPPLE_DURATION_MS = 900;
 const DIAMETERS = { small: 38, medium: 50, large: 112 };
 const PALETTES = {
   solid: { background: 'primary', foreground: 'onPrimary' },
@@ -75,19 +69,6 @@ export function SpeakButton({
   );
 }
 
-function Ripple(): ReactElement {
-  const backgroundColor = useColors().accent;
-  const progress = useSharedValue(0);
-  useEffect(() => {
-    progress.set(withRepeat(withTiming(1, { duration: RIPPLE_DURATION_MS }), -1));
-  }, [progress]);
-  const rippleStyle = useAnimatedStyle(() => ({
-    opacity: 0.35 * (1 - progress.get()),
-    transform: [{ scale: 1 + 0.35 * progress.get() }],
-  }));
-  return <Animated.View style={[styles.ripple, { backgroundColor }, rippleStyle]} />;
-}
-
 const styles = StyleSheet.create({
   target: {
     minWidth: sizes.touchTarget,
@@ -97,5 +78,4 @@ const styles = StyleSheet.create({
   },
   face: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
   rate: { paddingHorizontal: spacing.md },
-  ripple: { ...StyleSheet.absoluteFill, borderRadius: radii.pill },
 });
