@@ -5,6 +5,7 @@ import type { Billing, Plan } from '@/lib/services/Services';
 
 import { recordFakeCall } from './callLog';
 import { useDevSwitches } from './devSwitches';
+import { DEVICE_RECEIPT_KEY, STORE_RECEIPT_KEY } from './receiptKeys';
 
 const PLANS: Plan[] = [
   { id: 'yearly', period: 'year', price: 59.99, currency: 'USD' },
@@ -12,11 +13,6 @@ const PLANS: Plan[] = [
 ];
 
 const TIMEOUT_MS = 3000;
-
-/** The receipt that the store account owns. Only `restore` finds it on a new device. */
-const STORE_RECEIPT_KEY = 'dev:store-receipt';
-/** The receipt that this device holds. */
-const DEVICE_RECEIPT_KEY = 'dev:device-receipt';
 
 function assertStoreIsReachable(): void {
   if (useDevSwitches.getState().billing === 'unreachable') {

@@ -27,13 +27,13 @@ it('shows no message when the learner cancels in the store', async () => {
   await userEvent.press(await screen.findByRole('button', { name: 'Continue' }));
 
   expect(purchase).toHaveBeenCalledWith('monthly');
-  expect(screen.queryByText(/store/)).toBeNull();
+  expect(screen.queryByText(/The store/)).toBeNull();
   expect(screen.getByRole('button', { name: 'Continue' })).toBeEnabled();
 });
 
 it('sells nothing to a premium learner', async () => {
   const me = buildMe({ entitlement: { tier: 'premium', expiresAt: '2099-01-01T00:00:00Z' } });
-  const billing = { ...deviceBilling, getPlans: async () => [monthlyPlan] };
+  const billing = { ...deviceBilling, getPlans: () => new Promise<never>(() => undefined) };
   renderWithProviders(<PaywallScreen />, { me, services: { billing } });
 
   expect(await screen.findByText('You have Premium')).toBeOnTheScreen();
