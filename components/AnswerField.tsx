@@ -16,7 +16,10 @@ interface AnswerFieldProps {
   value: string;
   onChangeText: (value: string) => void;
   onSubmit: () => void;
+  /** Read by screen readers. */
+  label?: string;
   placeholder?: string;
+  error?: string;
   /** Ignores edits but keeps the focus, so that the keyboard stays up during feedback. */
   isLocked?: boolean;
   ref?: Ref<Pick<TextInput, 'focus'>>;
@@ -27,7 +30,9 @@ export function AnswerField({
   value,
   onChangeText,
   onSubmit,
+  label = 'Your answer',
   placeholder = 'Type in Spanish',
+  error,
   isLocked = false,
   ref,
 }: AnswerFieldProps): ReactElement {
@@ -49,7 +54,8 @@ export function AnswerField({
     <View style={styles.field}>
       <TextField
         ref={inputRef}
-        label="Your answer"
+        label={label}
+        error={error}
         hidesLabel
         placeholder={placeholder}
         value={value}

@@ -3,6 +3,10 @@ import type { ReactElement } from 'react';
 
 import { LearnerContext, useLoadedLearner } from '@/modules/auth/data/learner';
 import { useCalendarSync } from '@/modules/auth/data/useCalendarSync';
+import { useEntitlementSync } from '@/modules/billing/data/useEntitlementSync';
+import { useReminderSchedule } from '@/modules/reminders/data/useReminderSchedule';
+import { usePhotoRecovery } from '@/modules/snap/data/recoveredPhoto';
+import { WordSheetHost } from '@/modules/vocabulary/ui/WordSheetHost';
 
 export function LearnerNavigator(): ReactElement | null {
   const learner = useLoadedLearner();
@@ -16,5 +20,13 @@ export function LearnerNavigator(): ReactElement | null {
 
 function LearnerStack(): ReactElement {
   useCalendarSync();
-  return <Stack screenOptions={{ headerShown: false }} />;
+  useEntitlementSync();
+  useReminderSchedule();
+  usePhotoRecovery();
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false }} />
+      <WordSheetHost />
+    </>
+  );
 }
