@@ -12,7 +12,7 @@ _PRETERITE = {"ar": "é aste ó amos asteis aron", "er": "í iste ió imos istei
 _IMPERFECT = {"ar": "aba abas aba ábamos abais aban", "er": "ía ías ía íamos íais ían"}
 _STRONG_PRETERITE = "e iste o imos isteis ieron"
 _FUTURE_AND_CONDITIONAL = "é ás á emos éis án ía ías ía íamos íais ían"
-_PAST_SUBJUNCTIVE = "ra ras rais ran se ses sen"
+_PAST_SUBJUNCTIVE = "ra ras ramos rais ran se ses semos seis sen"
 
 _STEM_STRESSED_PERSONS = {0, 1, 2, 5}
 _THIRD_PERSONS = {2, 5}
@@ -29,7 +29,7 @@ _ER_IR_SPELLING_RULES = [
     (r"(?<=[^g]u)\+(?=[aáeo])", "y"),
     (r"(?:(?<=[aeo])|(?<=[^g]u))\+i(?=[eó])", "y"),
     (r"(?<=[aeo])\+i", "í"),
-    (r"(?<=[ij])\+i(?=[eó])", ""),
+    (r"(?<=[ijñ])\+i(?=[eó])", ""),
 ]
 
 
@@ -123,6 +123,15 @@ def _conjugate_preterite(verb: Verb) -> list[str]:
     return _conjugate_tense(verb, _PRETERITE[verb.ending_group], stems)
 
 
+def _conjugate_past_subjunctive(preterite: list[str]) -> list[str]:
+    stem = preterite[5].removesuffix("ron")
+    accented_stem = stem[:-1] + ("á" if stem.endswith("a") else "é")
+    return [
+        (accented_stem if ending.endswith("mos") else stem) + ending
+        for ending in _PAST_SUBJUNCTIVE.split()
+    ]
+
+
 def list_verb_forms(verb: Verb) -> set[str]:
     """Return the simple tenses and non-finite forms of `verb`.
 
@@ -150,5 +159,5 @@ def list_verb_forms(verb: Verb) -> set[str]:
         *preterite,
         *_conjugate_subjunctive(verb),
         *(verb.stem + ending for ending in _IMPERFECT[verb.ending_group].split()),
-        *(preterite[5].removesuffix("ron") + ending for ending in _PAST_SUBJUNCTIVE.split()),
+        *_conjugate_past_subjunctive(preterite),
     }
