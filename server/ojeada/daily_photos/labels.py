@@ -56,10 +56,14 @@ def normalize_text(text: str) -> str:
 
 
 def normalize_label(text: str) -> str:
-    label = normalize_text(text).lower().strip(' .,;:¡!¿?"“”')
-    if len(label) > MAX_LABEL_LENGTH:
+    return normalize_text(text).lower().strip(' .,;:¡!¿?"“”')
+
+
+def check_name_length(name: str, language: str) -> None:
+    if not name:
+        raise LabelError(f"Name this object in {language}.")
+    if len(name) > MAX_LABEL_LENGTH:
         raise LabelError(f"Use at most {MAX_LABEL_LENGTH} characters.")
-    return label
 
 
 def infer_article(lemma: str) -> Article:
@@ -78,8 +82,7 @@ def parse_spanish_label(text: str) -> Noun:
     first_word, _, remainder = label.partition(" ")
     typed_article = DEFINITE_ARTICLES.get(first_word)
     lemma = remainder if typed_article else label
-    if not lemma:
-        raise LabelError("Name this object in Spanish.")
+    check_name_length(lemma, "Spanish")
     if not SPANISH_WORDS.fullmatch(lemma):
         raise LabelError("Use only Spanish letters, such as “la taza”.")
     if STRESSED_A_NOUN.fullmatch(lemma.split()[0]):
@@ -91,6 +94,5 @@ def parse_spanish_label(text: str) -> Noun:
 
 def parse_english_label(text: str) -> str:
     label = ENGLISH_ARTICLE.sub("", normalize_label(text))
-    if not label:
-        raise LabelError("Name this object in English.")
+    check_name_length(label, "English")
     return label

@@ -157,6 +157,18 @@ function handleRowClick({ target }) {
   }
 }
 
+/** Enter in a label moves on to the next step, instead of submitting the form. */
+function handleRowKey(event) {
+  if (event.key !== 'Enter' || !event.target.matches('input')) return;
+  event.preventDefault();
+  if (event.target.name === 'label_es') {
+    event.target.closest('[data-object]').querySelector('[name=label_en]').focus();
+  } else {
+    selectedRow = null;
+    canvas.focus();
+  }
+}
+
 function listenAndRender(element, eventName, handleEvent) {
   element.addEventListener(eventName, (event) => {
     handleEvent(event);
@@ -167,6 +179,7 @@ function listenAndRender(element, eventName, handleEvent) {
 listenAndRender(canvas, 'pointerdown', handlePointerDown);
 listenAndRender(canvas, 'keydown', handleCanvasKey);
 listenAndRender(objectList, 'click', handleRowClick);
+listenAndRender(objectList, 'keydown', handleRowKey);
 listenAndRender(objectList, 'focusin', ({ target }) => {
   selectedRow = target.closest('[data-object]');
 });

@@ -1,0 +1,3 @@
+from tests.pipeline.fixtures import context, model
+
+__all__ = ["context", "model"]
