@@ -15,12 +15,24 @@ from dev.application import create_dev_app
 from dev.databases import create_temporary_database, ensure_database, get_database_name
 from dev.fake_mail import FileMailSender
 from dev.fake_model.application import FakeModel
+from dev.fake_model.switches import NATURAL_SWITCHES
 from dev.seed.accounts import seed_accounts
 from dev.seed.daily_photos import seed_daily_photos
 from dev.settings import FAKE_MODEL_BASE_URL, DevSettings, load_dev_settings
 from ojeada.application import run_lifespan
 from ojeada.database import migrate_database
+from ojeada.logs import configure_logging
 from ojeada.settings import SERVER_DIRECTORY, DatabaseSettings, load_settings
+
+
+STOP_SIGNALS = (signal.SIGINT, signal.SIGTERM)
+
+
+def exit_with_cleanup(*_: object) -> None:
+    """Exit through the context managers. npm repeats the signal, which must not interrupt them."""
+    for stop_signal in STOP_SIGNALS:
+        signal.signal(stop_signal, signal.SIG_IGN)
+    sys.exit(0)
 
 
 def print_addresses(settings: DevSettings, mail_path: Path) -> None:
@@ -51,7 +63,8 @@ def run_server(database_url: str, data_directory: Path) -> None:
     migrate_database(database_url)
     mail_sender = FileMailSender(data_directory / "mail.jsonl")
     print_addresses(settings, mail_sender.path)
-    asyncio.run(seed_and_serve(create_dev_app(settings, FakeModel(), mail_sender), settings.port))
+    fake_model = FakeModel(NATURAL_SWITCHES)
+    asyncio.run(seed_and_serve(create_dev_app(settings, fake_model, mail_sender), settings.port))
 
 
 def main(
@@ -60,8 +73,9 @@ def main(
     ] = False,
 ) -> None:
     """Create, migrate and seed the database, then serve the API with fake services."""
-    # The default SIGTERM action would skip the removal of the temporary database.
-    signal.signal(signal.SIGTERM, lambda *_: sys.exit(0))
+    configure_logging()
+    for stop_signal in STOP_SIGNALS:
+        signal.signal(stop_signal, exit_with_cleanup)
     database_url = load_settings(DatabaseSettings).database_url
     if temporary_database:
         with create_temporary_database(database_url) as url, TemporaryDirectory() as directory:

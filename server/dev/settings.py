@@ -3,7 +3,7 @@ from pathlib import Path
 
 from pydantic import SecretStr
 
-from ojeada.settings import Settings, load_settings
+from ojeada.settings import ModelSettings, Settings, load_settings
 
 # The dev app's HTTP client routes this origin to the fake model in the same process.
 FAKE_MODEL_ORIGIN = "http://fake-model.invalid"
@@ -27,13 +27,13 @@ def load_dev_settings(database_url: str, data_directory: Path) -> DevSettings:
     if not secret_path.exists():
         secret_path.touch(mode=0o600)
         secret_path.write_text(secrets.token_urlsafe(48))
-    overrides = {
-        "database_url": database_url,
-        "jwt_secret": secret_path.read_text(),
-        "media_directory": data_directory / "media",
-    }
-    settings = load_settings(DevSettings, **overrides)
+    settings = load_settings(
+        DevSettings,
+        database_url=database_url,
+        jwt_secret=secret_path.read_text(),
+        media_directory=data_directory / "media",
+    )
     if settings.llm_base_url != FAKE_MODEL_BASE_URL:
         # Exits if LLM_API_KEY or LLM_MODEL would fall back to the fake model's value.
-        load_settings(Settings, **overrides)
+        load_settings(ModelSettings)
     return settings

@@ -13,10 +13,8 @@ SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
 HTTP_URL_PATTERN = r"^https?://"
 
 
-class DatabaseSettings(BaseSettings):
+class EnvironmentSettings(BaseSettings):
     model_config = SettingsConfigDict(env_file=SERVER_DIRECTORY / ".env", extra="ignore")
-
-    database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
 
     @model_validator(mode="before")
     @classmethod
@@ -25,14 +23,20 @@ class DatabaseSettings(BaseSettings):
         return {name: value for name, value in values.items() if value != ""}
 
 
-class Settings(DatabaseSettings):
-    jwt_secret: SecretStr = Field(min_length=32)
-    media_directory: Path = SERVER_DIRECTORY / ".data" / "media"
+class DatabaseSettings(EnvironmentSettings):
+    database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
 
+
+class ModelSettings(EnvironmentSettings):
     llm_base_url: str = Field(pattern=HTTP_URL_PATTERN)
     llm_api_key: SecretStr
     llm_model: str
     llm_timeout_seconds: float = Field(default=45, gt=0)
+
+
+class Settings(DatabaseSettings, ModelSettings):
+    jwt_secret: SecretStr = Field(min_length=32)
+    media_directory: Path = SERVER_DIRECTORY / ".data" / "media"
 
     speech_base_url: str | None = Field(default=None, pattern=HTTP_URL_PATTERN)
     speech_api_key: SecretStr | None = None

@@ -39,13 +39,15 @@ test('a published photo', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'Photo of the Day' })).toBeVisible();
   await captureAdminScreen(page, 'schedule');
   await page.getByRole('link', { name: /^Today \d/ }).click();
-  await page.getByLabel('English').nth(3).focus();
+  await page.waitForLoadState();
+  await page.getByLabel('English').nth(2).click();
   await captureAdminScreen(page, 'editor');
   await page.getByRole('button', { name: 'Delete photo' }).click();
   await captureAdminScreen(page, 'delete');
   await page.getByRole('button', { name: 'Keep it' }).click();
   await page.getByRole('button', { name: 'Preview' }).click();
-  await page.getByRole('listitem').filter({ hasText: 'tambor' }).focus();
+  await page.waitForURL(/preview/);
+  await page.locator('ol.words > li').nth(2).focus();
   await captureAdminScreen(page, 'preview');
 });
 

@@ -28,7 +28,8 @@ def register_error_pages(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def show_http_exception(request: Request, error: HTTPException) -> Response:
-        return render_page(request, "error.html", error.status_code, message=error.detail)
+        message = "There's no page at this address." if error.status_code == 404 else error.detail
+        return render_page(request, "error.html", error.status_code, message=message)
 
 
 def create_admin_app(context: AppContext) -> FastAPI:

@@ -23,6 +23,7 @@ export async function signInOperator(page: Page, password = accounts.operator.pa
 }
 
 export async function uploadPhoto(page: Page, date: string, fileName: string) {
+  await page.getByRole('button', { name: 'Sign out' }).waitFor();
   await page.goto(`${ADMIN_URL}photos/new?date=${date}`);
   await page.getByLabel('Choose a photo').setInputFiles(`dev/photos/${fileName}`);
   await page.waitForURL(/photos\/[0-9a-f-]{36}/);

@@ -30,9 +30,9 @@
   }
 }
 
-dialog.card {
+dialog.card.narrow {
   color: inherit;
-  margin-block: auto;
+  margin: auto;
   padding: 0;
 
   &::backdrop {
@@ -180,9 +180,14 @@ dialog.card {
     }
 
     &:focus-visible {
-      border-color: var(--primary);
-      outline: 1px solid var(--primary);
+      --focus-color: var(--primary);
+      border-color: var(--focus-color);
+      outline: 1px solid var(--focus-color);
       outline-offset: 0;
+    }
+
+    &[aria-invalid]:focus-visible {
+      --focus-color: var(--danger);
     }
   }
 }

@@ -1,3 +1,8 @@
+/* Keeps a focused field clear of the sticky buttons. */
+html {
+  scroll-padding-bottom: 140px;
+}
+
 .details {
   display: grid;
   gap: 12px;
@@ -68,11 +73,15 @@
 
 #canvas {
   cursor: crosshair;
+  filter: drop-shadow(0 0 1px rgb(0 0 0 / 70%));
+
+  &:not(:focus-visible) {
+    outline: none;
+  }
 
   polygon,
   polyline {
     fill: rgb(255 255 255 / 10%);
-    filter: drop-shadow(0 0 1px rgb(0 0 0 / 70%));
     stroke: var(--white);
     stroke-width: 2px;
   }

@@ -155,9 +155,8 @@
     z-index: 1;
   }
 
-  &.selected span {
-    background: var(--hero);
-    color: var(--white);
+  &:not(.selected) span {
+    display: none;
   }
 }
 

@@ -4,6 +4,7 @@ const indexedElements = document.querySelectorAll('[data-index]');
 
 function highlightObject(event) {
   const index = event.target.closest('[data-index]')?.dataset.index;
+  if (index === undefined) return;
   for (const element of indexedElements) {
     element.classList.toggle('selected', element.dataset.index === index);
   }

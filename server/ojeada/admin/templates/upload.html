@@ -19,7 +19,7 @@
       data-max-bytes="{{ max_upload_bytes }}">
     <span class="add-icon" aria-hidden="true"></span>
     <strong id="upload-prompt">Choose a photo, or drop one here</strong>
-    <span class="muted">JPEG, PNG or WebP, up to 5 MB. A scene with five to eight clear objects works best.</span>
+    <span class="muted">JPEG, PNG or WebP, up to 5&nbsp;MB. A scene with five to eight clear objects works best.</span>
   </label>
   <a class="button quiet" href="{{ admin_path }}/">Back to the schedule</a>
 </form>

@@ -1,3 +1,0 @@
-from tests.pipeline.fixtures import context, model
-
-__all__ = ["context", "model"]
