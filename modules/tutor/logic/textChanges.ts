@@ -1,6 +1,6 @@
 import { diffArrays } from 'diff/lib/diff/array.js';
 
-import { toWordForm } from '@/lib/spanish/tokenize';
+import { findSentenceAt, toWordForm } from '@/lib/spanish/tokenize';
 
 /** A half-open range in UTF-16 code units. */
 interface TextRange {
@@ -17,10 +17,13 @@ interface TextChange {
 export interface CorrectionSegment {
   kind: 'unchanged' | 'removed' | 'added';
   text: string;
+  /** The corrected sentence that contains the segment. */
+  sentence: string;
 }
 
 // Digits and other scripts count as words, so that "2" → "dos" shows both sides of the change.
 const WORD_PATTERN = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu;
+const AFTER_SENTENCE_END = /(?<=[.!?…\n])/;
 
 function findWords(text: string): (TextRange & { form: string })[] {
   return [...text.matchAll(WORD_PATTERN)].map(({ 0: word, index }) => ({
@@ -72,28 +75,22 @@ function findTextChanges(original: string, corrected: string): TextChange[] {
 export function buildCorrectionSegments(original: string, corrected: string): CorrectionSegment[] {
   const segments: CorrectionSegment[] = [];
   let offset = 0;
-  for (const change of findTextChanges(original, corrected)) {
-    segments.push(
-      { kind: 'unchanged', text: corrected.slice(offset, change.corrected.start) },
-      { kind: 'removed', text: original.slice(change.original.start, change.original.end) },
-      { kind: 'added', text: corrected.slice(change.corrected.start, change.corrected.end) },
-    );
-    offset = change.corrected.end;
-  }
-  segments.push({ kind: 'unchanged', text: corrected.slice(offset) });
-  return segments.filter((segment) => segment.text !== '');
-}
 
-/** Returns the words of `corrected` that replace a note's range of `original`, or ''. */
-export function findReplacement(
-  original: string,
-  corrected: string,
-  note: { offset: number; length: number },
-): string {
-  const changes = findTextChanges(original, corrected).filter(
-    ({ original: range }) => range.start <= note.offset + note.length && range.end >= note.offset,
-  );
-  return corrected.slice(changes[0]?.corrected.start ?? 0, changes.at(-1)?.corrected.end ?? 0);
+  function appendCorrectedText(kind: 'unchanged' | 'added', endOffset: number): void {
+    for (const text of corrected.slice(offset, endOffset).split(AFTER_SENTENCE_END)) {
+      offset += text.length;
+      segments.push({ kind, text, sentence: findSentenceAt(corrected, offset - 1) });
+    }
+  }
+
+  for (const change of findTextChanges(original, corrected)) {
+    appendCorrectedText('unchanged', change.corrected.start);
+    const removedText = original.slice(change.original.start, change.original.end);
+    segments.push({ kind: 'removed', text: removedText, sentence: '' });
+    appendCorrectedText('added', change.corrected.end);
+  }
+  appendCorrectedText('unchanged', corrected.length);
+  return segments.filter((segment) => segment.text !== '');
 }
 
 /** Returns true if `corrected` differs from `original` in at least one word. */

@@ -1,0 +1,41 @@
+import type { LessonDetail, PhotoObject, Position } from '@/lib/api/schema';
+import { findExampleForms, type WordSource } from '@/modules/vocabulary/logic/wordSource';
+
+import { fillGap } from './grading';
+
+export type MarkedObject = PhotoObject & { position: Position };
+
+export function getWordSource({ id, photo, objects }: LessonDetail): WordSource {
+  return { lessonId: id, photo, objects };
+}
+
+export function listMarkedObjects(objects: readonly PhotoObject[]): MarkedObject[] {
+  return objects.filter((object): object is MarkedObject => object.position !== null);
+}
+
+/** Returns the marked objects that `text` names, in the singular or the plural. */
+export function findMentionedObjects(
+  objects: readonly PhotoObject[],
+  text: string,
+): MarkedObject[] {
+  return listMarkedObjects(objects).filter(
+    (object) => findExampleForms({ ...object, example: text }).length > 0,
+  );
+}
+
+/** Returns every Spanish text of `lesson` in which the learner can tap a word. */
+export function listSpanishTexts({ content, correction, turns }: LessonDetail): string[] {
+  if (!content) return [];
+  const { gapFill, reading, sentences, describe, opener } = content;
+  return [
+    ...gapFill.map((item) => fillGap(item, [...item.acceptedAnswers, ...item.options].join(' '))),
+    reading.title,
+    reading.text,
+    ...reading.questions.flatMap(({ question, options }) => [question, ...options]),
+    ...sentences.map(({ sentence }) => sentence),
+    describe.text,
+    opener.text,
+    ...(correction ? [correction.corrected, correction.improved] : []),
+    ...turns.flatMap(({ improved, reply }) => [improved, reply.text]),
+  ];
+}

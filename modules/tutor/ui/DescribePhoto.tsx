@@ -1,0 +1,134 @@
+import type { ReactElement, ReactNode } from 'react';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Footer } from '@/components/Footer';
+import { ErrorNotice } from '@/components/Notice';
+import { spacing } from '@/constants/theme';
+import type { CorrectionResult, PhotoReference, TutorUtterance } from '@/lib/api/schema';
+import { playOutcomeHaptic } from '@/lib/feedback/haptics';
+import { usePrefetchMeanings } from '@/modules/vocabulary/data/usePrefetchMeanings';
+import type { WordSource } from '@/modules/vocabulary/logic/wordSource';
+import { SpanishText } from '@/modules/vocabulary/ui/SpanishText';
+import { SpeakButton } from '@/modules/vocabulary/ui/SpeakButton';
+
+import { type CorrectionTarget, useCorrectDescription } from '../data/correction.mutations';
+import { useDictation } from '../data/useDictation';
+import { useDraft } from '../data/useDraft';
+import { CorrectionCards } from './CorrectionCards';
+import { DictationField } from './DictationField';
+import { ExerciseScreen } from './ExerciseScreen';
+
+const WRITING_PHOTO_HEIGHT = 280;
+const RESULT_PHOTO_HEIGHT = 150;
+
+interface DescribePhotoProps {
+  target: CorrectionTarget;
+  /** The account storage name of the unsent text. */
+  draftName: string;
+  header: ReactNode;
+  photo: PhotoReference;
+  source: WordSource;
+  eyebrow: string;
+  prompt: TutorUtterance;
+  /** Null until the description is corrected. */
+  correction: CorrectionResult | null;
+  onCorrected: (correction: CorrectionResult) => void;
+  onContinue: () => void;
+}
+
+/** The whole Describe screen: dictate or type a description, then read its correction. */
+export function DescribePhoto(props: DescribePhotoProps): ReactElement {
+  const { header, photo, source, eyebrow, correction, onContinue } = props;
+  usePrefetchMeanings(correction ? [correction.corrected, correction.improved] : []);
+  if (!correction) return <DescriptionForm {...props} />;
+
+  return (
+    <ExerciseScreen
+      header={header}
+      photoProps={{ photo }}
+      maxPhotoHeight={RESULT_PHOTO_HEIGHT}
+      scrollKey={correction.id}
+      footer={
+        <Footer>
+          <Button label="Continue" onPress={onContinue} />
+        </Footer>
+      }
+    >
+      <CorrectionCards correction={correction} eyebrow={eyebrow} source={source} />
+    </ExerciseScreen>
+  );
+}
+
+function DescriptionForm({
+  target,
+  draftName,
+  header,
+  photo,
+  source,
+  eyebrow,
+  prompt,
+  onCorrected,
+}: DescribePhotoProps): ReactElement {
+  const { draft, setText, clearDraft } = useDraft(draftName);
+  const dictation = useDictation(draft.text, setText);
+  const { mutate, isPending, isSuccess, error } = useCorrectDescription(target, (correction) => {
+    playOutcomeHaptic(correction.notes.length === 0 && correction.score > 0 ? 'correct' : 'almost');
+    AccessibilityInfo.announceForAccessibility(`Score ${correction.score}. ${correction.feedback}`);
+    onCorrected(correction);
+    clearDraft();
+  });
+  const isChecking = isPending || isSuccess;
+
+  function submitDraft(): void {
+    Keyboard.dismiss();
+    mutate(draft);
+  }
+
+  return (
+    <ExerciseScreen
+      header={header}
+      photoProps={{ photo }}
+      maxPhotoHeight={WRITING_PHOTO_HEIGHT}
+      scrollKey={draftName}
+      footer={
+        <Footer>
+          {error && <ErrorNotice error={error} />}
+          <DictationField
+            label="Your description"
+            placeholder={dictation.isAvailable ? 'Type, or hold to speak' : 'Write in Spanish'}
+            value={draft.text}
+            onChangeText={setText}
+            dictation={dictation}
+            starters={prompt.starters}
+            isLocked={isChecking}
+            minLineCount={2}
+          />
+          <Button
+            label={isChecking ? 'Checking…' : error ? 'Try again' : 'Check'}
+            isLoading={isChecking}
+            isDisabled={draft.text.trim() === '' || dictation.isRecording}
+            onPress={submitDraft}
+          />
+        </Footer>
+      }
+    >
+      <View style={styles.promptRow}>
+        <View style={styles.prompt}>
+          <AppText role="heading" variant="eyebrow" color="primary">
+            {eyebrow}
+          </AppText>
+          <SpanishText text={prompt.text} source={source} variant="heading" />
+          <AppText color="textMuted">{prompt.translation}</AppText>
+        </View>
+        <SpeakButton text={prompt.text} variant="tinted" />
+      </View>
+    </ExerciseScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  promptRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  prompt: { flex: 1, gap: spacing.xs },
+});
