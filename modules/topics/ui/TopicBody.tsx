@@ -1,0 +1,60 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { spacing } from '@/constants/theme';
+import type { TopicContent, TopicDetail } from '@/lib/api/schema';
+import { usePrefetchMeanings } from '@/modules/vocabulary/data/usePrefetchMeanings';
+import { SpanishText } from '@/modules/vocabulary/ui/SpanishText';
+import { WordSenseList } from '@/modules/vocabulary/ui/WordSenseList';
+
+import { PhraseList } from './PhraseList';
+import { PractiseWordsButton } from './PractiseWordsButton';
+import { StoryList } from './StoryList';
+import { TopicHero } from './TopicHero';
+
+const SECTIONS = [
+  { value: 'words', label: 'Words' },
+  { value: 'phrases', label: 'Phrases' },
+  { value: 'stories', label: 'Stories' },
+] as const;
+
+interface TopicBodyProps {
+  topic: TopicDetail;
+  content: TopicContent;
+}
+
+export function TopicBody({ topic, content }: TopicBodyProps): ReactElement {
+  const [section, setSection] = useState<(typeof SECTIONS)[number]['value']>('words');
+  const spanishTitle = topic.spanishTitle ?? '';
+  usePrefetchMeanings([spanishTitle, ...listSpanishTexts(content)]);
+
+  return (
+    <>
+      <TopicHero topic={topic} />
+      <View style={styles.introduction}>
+        <SpanishText text={spanishTitle} variant="title" />
+        {topic.description && <AppText color="textMuted">{topic.description}</AppText>}
+      </View>
+      <SegmentedControl segments={SECTIONS} value={section} onChange={setSection} />
+      {section === 'words' && (
+        <>
+          <PractiseWordsButton words={content.words} />
+          <WordSenseList senses={content.words} />
+        </>
+      )}
+      {section === 'phrases' && <PhraseList content={content} />}
+      {section === 'stories' && <StoryList topicId={topic.id} stories={content.stories} />}
+    </>
+  );
+}
+
+function listSpanishTexts({ words, phrases, stories }: TopicContent): string[] {
+  const sentences = [...phrases, ...stories.flatMap((story) => [story.title, ...story.sentences])];
+  return [...sentences.map(({ text }) => text), ...words.map(({ example }) => example)];
+}
+
+const styles = StyleSheet.create({
+  introduction: { gap: spacing.xs / 2 },
+});
