@@ -10,6 +10,7 @@ import { useIsOnline } from '@/lib/network/connectivity';
 import { useMe } from '@/modules/auth/data/learner';
 import { openPaywall } from '@/modules/billing/ui/openPaywall';
 import { useCreateLesson } from '@/modules/lesson/data/useCreateLesson';
+import { openLesson } from '@/modules/lesson/ui/openLesson';
 
 export function StartLessonFooter({ topic }: { topic: TopicSummary }): ReactElement {
   const { remainingLessonCount } = useMe().quota;
@@ -21,11 +22,7 @@ export function StartLessonFooter({ topic }: { topic: TopicSummary }): ReactElem
     if (remainingLessonCount === 0) openPaywall('lesson');
     else if (!isOnline) showToast({ message: "You're offline. A new lesson needs a connection." });
     else if (topic.isCustom) router.push({ pathname: '/snap', params: { topicId: topic.id } });
-    else
-      router.push({
-        pathname: '/lesson/[id]',
-        params: { id: createLesson({ topicId: topic.id }) },
-      });
+    else openLesson(createLesson({ topicId: topic.id }));
   }
 
   return (
