@@ -153,6 +153,7 @@ async def test_final_turn_asks_nothing(generate):
         ("How do you say spoon in Spanish?", "«la cuchara»"),
         ("Comment dit-on fromage ?", "«el queso»"),
         ('What does "tazas" mean?', "“cup”"),
+        ("What is a cuchara?", "“spoon”"),
         ("What is the difference between ser and estar?", "Ser says what"),
         ("How do you say flabbergasted?", "no está en mi diccionario"),
         ("Who won the World Cup?", "no sé la respuesta"),

@@ -108,13 +108,14 @@ def test_regularized_form_of_an_irregular_verb_is_not_a_verb(form):
     [
         ("yo tiene un gato", "Yo tengo un gato.", ["tiene"]),
         ("Nosotros no vivir aquí.", "Nosotros no vivimos aquí.", ["vivir"]),
+        ("si, y yo vive aqui", "Sí, y yo vivo aquí.", ["vive"]),
         ("los perros es grande", "Los perros son grandes.", ["es", "grande"]),
         ("veo un gato blanca", "Veo un gato blanco.", ["blanca"]),
         ("El taza es muy rojo", "La taza es muy roja.", ["El", "rojo"]),
         ("bebo la agua fría", "Bebo el agua fría.", ["la"]),
         ("me gusta los gatos", "Me gustan los gatos.", ["gusta"]),
         ("el cafe esta en la mesa. es pequeno", "El café está en la mesa. Es pequeño.", []),
-        ("😀 tu tienes una lampara", "😀 tú tienes una lámpara.", []),
+        ("😀 tu tienes una lampara", "😀 Tú tienes una lámpara.", []),
     ],
 )
 def test_corrects_agreement_and_restores_accents(text, expected_text, expected_originals):

@@ -19,9 +19,11 @@ BASE_SCORE = 50
 LENGTH_SCORE = 42
 SCORE_PER_OBJECT = 4
 
+_EXISTING_OPENINGS = ("Pues", "Porque", "Hola", "Gracias", "Sí", "La verdad", "A decir verdad")
 _REPHRASINGS = [
     # Spanish drops a subject pronoun that the verb already shows.
     (r"(^|[.!?] )(?:Yo|Nosotros) (?!y\b|también|tampoco|mism|que\b|no[.!])(\w)", r"\1\2"),
+    (r"^S[ií] (me gusta)(?=[^,]*$)", r"Sí, \1"),
     (r"(?<!no )(?<!No )\b([Mm]e) gusta(n?) (?:mucho|muchísimo)\b", r"\1 encanta\2"),
     (r"\bmuy buen([oa]s?)\b(?=[.,!])", r"buenísim\1"),
 ]
@@ -50,11 +52,10 @@ def _write_object_sentence(nouns: list[str], band: Band) -> str:
 
 def _add_opening(answer: str, band: Band) -> str:
     """Open a plain statement with a discourse marker such as `Pues`."""
-    first_word = split_words(answer)[0]
-    senses = find_senses(first_word)
+    senses = find_senses(split_words(answer)[0])
     is_common_word = bool(senses) and senses[0].lemma.islower()
     is_plain_statement = re.fullmatch(r"\w+( \w+){2,}\.", answer) is not None
-    if not (is_common_word and is_plain_statement) or first_word in ("pues", "porque", "hola"):
+    if not (is_common_word and is_plain_statement) or answer.startswith(_EXISTING_OPENINGS):
         return answer
     return f"{SCRIPT.bands[band].answer_opening} {answer[0].lower()}{answer[1:]}"
 

@@ -14,7 +14,7 @@ from dev.fake_model.spanish.lexicon import (
     restore_accents,
     select_sense,
 )
-from dev.fake_model.spanish.text import remove_accents, split_words
+from dev.fake_model.spanish.text import capitalize_first, remove_accents, split_words
 from ojeada.enums import NativeLanguage
 from ojeada.teaching.learner import Scene
 from ojeada.tutor.tasks import ChatInput, ChatOutput, TurnInput, TurnOutput, UtteranceOutput
@@ -27,12 +27,14 @@ _MEANING_QUESTION = re.compile(
     r"(?:what does(?= .+ mean)|meaning of|qu[eé] significa|que (?:veut dire|signifie)) "
     r"(?:the word )?(.+?)(?: mean.*)?$"
 )
+_SHORT_QUESTION = re.compile(r"what (?:is|s) (?:(?:an?|el|la) )?(\w+)")
 
 
 def _fill_template(template: Utterance, sense: Sense, language: NativeLanguage) -> Utterance:
     values = {"spanish": sense.display_text, "meaning": sense.get_translation(language)}
     return Utterance(
-        text=template.text.format(**values), translation=template.translation.format(**values)
+        text=capitalize_first(template.text.format(**values)),
+        translation=capitalize_first(template.translation.format(**values)),
     )
 
 
@@ -42,6 +44,8 @@ def _answer_word_question(text: str, language: NativeLanguage) -> Utterance | No
         template, sense = SCRIPT.word_translation, find_sense_by_meaning(question[1])
     elif question := _MEANING_QUESTION.search(words):
         template, sense = SCRIPT.word_meaning, select_sense(restore_accents(question[1]))
+    elif (question := _SHORT_QUESTION.fullmatch(words)) and (sense := select_sense(question[1])):
+        template = SCRIPT.word_meaning
     else:
         return None
     return _fill_template(template, sense, language) if sense else SCRIPT.unknown_word
@@ -77,8 +81,7 @@ def _select_reaction(document: TurnInput | ChatInput, scene: Scene | None, band:
     for response in SCRIPT.responses:
         if re.search(response.pattern, plain_text):
             return response.answer
-    is_question = document.text.rstrip().endswith("?") and not re.search(r"\by tu$", plain_text)
-    if is_question and not _find_subjects(document.text):
+    if document.text.rstrip().endswith("?") and not plain_text.endswith(" y tu"):
         return SCRIPT.unknown_answer
     if not is_spanish(document.text):
         return SCRIPT.spanish_request
@@ -100,7 +103,9 @@ def answer_turn(document: TurnInput) -> TurnOutput:
     continuation = (
         script.farewell if document.is_final_turn else _select_unused(questions, document)
     )
-    reply = _join_reply(_select_reaction(document, document.scene, band), continuation)
+    reaction = _select_reaction(document, document.scene, band)
+    is_request_too_late = document.is_final_turn and reaction is SCRIPT.spanish_request
+    reply = continuation.to_output() if is_request_too_late else _join_reply(reaction, continuation)
     return TurnOutput(**assess_answer(document.text, band).model_dump(), reply=reply)
 
 

@@ -76,11 +76,6 @@ def _get_word(words: list[str], index: int) -> str:
     return words[index] if 0 <= index < len(words) else ""
 
 
-def _is_linking_word(word: str) -> bool:
-    """After a preposition or `y`, a noun or pronoun is not a whole subject."""
-    return word == "y" or find_sense(word, PartOfSpeech.PREPOSITION) is not None
-
-
 def _find_noun(word: str) -> _Noun | None:
     sense = find_sense(word, PartOfSpeech.NOUN)
     if sense is None or sense.gender is None or sense.lemma in GRAMMAR.unchecked_nouns:
@@ -98,6 +93,19 @@ def _check_verb(words: list[str], index: int, subject: str, person: int) -> Iter
     if infinitive := _index_infinitives().get(_get_word(words, index)):
         form = conjugate_present(load_verbs()[infinitive])[person]
         yield Agreement(index, form, f"With {subject}, {infinitive} becomes {form}.")
+
+
+def _check_pronoun(words: list[str], index: int) -> Iterator[Agreement]:
+    pronoun, previous_word = words[index], _get_word(words, index - 1)
+    if find_sense(previous_word, PartOfSpeech.PREPOSITION):
+        return
+    for agreement in _check_verb(words, index + 1, pronoun, GRAMMAR.subject_persons[pronoun]):
+        # In "mi padre y yo comemos", the pronoun is only part of the subject.
+        has_compound_subject = previous_word == "y" and words[agreement.index].endswith(
+            ("mos", "n")
+        )
+        if not has_compound_subject:
+            yield agreement
 
 
 def _check_determiner(words: list[str], index: int, noun: _Noun) -> Iterator[Agreement]:
@@ -151,8 +159,8 @@ def find_agreement_errors(words: list[str]) -> list[Agreement]:
     """Return the violated agreements in the lower-case `words` of a clause, in word order."""
     agreements: list[Agreement] = []
     for index, word in enumerate(words):
-        if word in GRAMMAR.subject_persons and not _is_linking_word(_get_word(words, index - 1)):
-            agreements += _check_verb(words, index + 1, word, GRAMMAR.subject_persons[word])
+        if word in GRAMMAR.subject_persons:
+            agreements += _check_pronoun(words, index)
         elif word in ("gusta", "encanta"):
             agreements += _check_gustar(words, index)
         elif noun := _find_noun(word):

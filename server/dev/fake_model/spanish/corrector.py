@@ -31,7 +31,9 @@ def is_spanish(text: str) -> bool:
 
 
 def _restore_accents_in_context(word: str, next_word: str) -> str:
-    """Also resolve `esta`, `el` and `tu`, which are words with and without their accent."""
+    """Also resolve `si`, `esta`, `el` and `tu`, which are words with and without their accent."""
+    if word == "si" and not next_word:
+        return "sí"
     next_parts = {sense.part_of_speech for sense in find_senses(next_word)}
     if word == "esta" and PartOfSpeech.NOUN not in next_parts:
         is_predicate = next_word.endswith("ndo") or next_parts - {PartOfSpeech.VERB}

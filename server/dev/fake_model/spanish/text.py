@@ -19,4 +19,4 @@ def remove_accents(lowercase_text: str) -> str:
 
 def capitalize_first(text: str) -> str:
     """Upper-case the first letter of `text`, skipping opening punctuation such as `¿`."""
-    return re.sub(r"^([¿¡«\"\s]*)(\w)", lambda match: match[1] + match[2].upper(), text)
+    return re.sub(r"^(\W*)(\w)", lambda match: match[1] + match[2].upper(), text)
