@@ -31,9 +31,7 @@ def is_spanish(text: str) -> bool:
 
 
 def _restore_accents_in_context(word: str, next_word: str) -> str:
-    """Also resolve `si`, `esta`, `el` and `tu`, which are words with and without their accent."""
-    if word == "si" and not next_word:
-        return "sí"
+    """Also resolve `esta`, `el` and `tu`, which are words with and without their accent."""
     next_parts = {sense.part_of_speech for sense in find_senses(next_word)}
     if word == "esta" and PartOfSpeech.NOUN not in next_parts:
         is_predicate = next_word.endswith("ndo") or next_parts - {PartOfSpeech.VERB}
@@ -55,6 +53,8 @@ def _correct_clause(clause: str) -> CorrectedText:
     lowercase_words = [original.lower() for original in originals]
     next_words = [*map(restore_accents, lowercase_words[1:]), ""]
     words = list(map(_restore_accents_in_context, lowercase_words, next_words))
+    if words == ["si"]:
+        words = ["sí"]
     matches = []
     for error in find_agreement_errors(words):
         original = originals[error.index]
