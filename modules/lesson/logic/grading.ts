@@ -1,4 +1,4 @@
-import type { GapItem, LessonContent, SentenceItem } from '@/lib/api/schema';
+import type { GapItem, LessonContent, Level, SentenceItem } from '@/lib/api/schema';
 import { type Grade, gradeTypedAnswer } from '@/lib/spanish/gradeTypedAnswer';
 
 import { GAP_FILL_STEP, READING_STEP, SENTENCES_STEP } from './steps';
@@ -62,4 +62,8 @@ export function gradeStepAnswers(
     default:
       throw new RangeError(`step must be 1, 2 or 3, got ${step}`);
   }
+}
+
+export function getDefaultGapMode(level: Level): GapInputMode {
+  return level === 'A1' || level === 'A2' ? 'bank' : 'typing';
 }

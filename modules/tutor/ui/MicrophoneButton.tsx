@@ -1,21 +1,15 @@
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
 
 import { Icon } from '@/components/Icon';
 import { useColors } from '@/components/themedStyles';
 import { Touchable } from '@/components/Touchable';
 import { radii, sizes } from '@/constants/theme';
+import { Ripple } from '@/modules/vocabulary/ui/Ripple';
 
 import type { Dictation } from '../data/useDictation';
 
 const HOLD_DELAY_MS = 180;
-const PULSE_DURATION_MS = 1100;
 /** How far the finger may drift from the button before the hold ends. */
 const HOLD_RETENTION_DISTANCE = 200;
 
@@ -47,22 +41,10 @@ export function MicrophoneButton({ dictation, isDisabled }: MicrophoneButtonProp
       }}
       style={[styles.button, { backgroundColor }, isDisabled && styles.disabled]}
     >
-      {isRecording && <Pulse color={backgroundColor} />}
+      {isRecording && <Ripple color="danger" />}
       <Icon name={isRecording ? 'stop' : 'mic'} size={24} color="onPrimary" />
     </Touchable>
   );
-}
-
-function Pulse({ color }: { color: string }): ReactElement {
-  const progress = useSharedValue(0);
-  useEffect(() => {
-    progress.set(withRepeat(withTiming(1, { duration: PULSE_DURATION_MS }), -1));
-  }, [progress]);
-  const pulseStyle = useAnimatedStyle(() => ({
-    opacity: 0.4 * (1 - progress.get()),
-    transform: [{ scale: 1 + 0.6 * progress.get() }],
-  }));
-  return <Animated.View style={[styles.pulse, { backgroundColor: color }, pulseStyle]} />;
 }
 
 const styles = StyleSheet.create({
@@ -74,5 +56,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   disabled: { opacity: 0.4 },
-  pulse: { ...StyleSheet.absoluteFill, borderRadius: radii.pill, pointerEvents: 'none' },
 });

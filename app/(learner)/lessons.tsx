@@ -1,0 +1,1 @@
+export { LessonHistoryScreen as default } from '@/modules/lesson/ui/LessonHistoryScreen';

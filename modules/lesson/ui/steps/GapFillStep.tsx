@@ -1,0 +1,139 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import * as z from 'zod/mini';
+
+import { AnswerField } from '@/components/AnswerField';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Footer } from '@/components/Footer';
+import { TextButton } from '@/components/TextButton';
+import { spacing } from '@/constants/theme';
+import type { GapItem } from '@/lib/api/schema';
+import { playSelectionHaptic } from '@/lib/feedback/haptics';
+import { isPassingGrade } from '@/lib/spanish/gradeTypedAnswer';
+import { useStoredState } from '@/lib/storage/useStoredState';
+import { ExerciseScreen } from '@/modules/tutor/ui/ExerciseScreen';
+import { formatHeadword } from '@/modules/vocabulary/logic/savedWord';
+import { openWordSheet } from '@/modules/vocabulary/ui/openWordSheet';
+
+import { getLessonStorageName } from '../../data/lessonStorage';
+import { fillGap, type GapResult, getDefaultGapMode, gradeGapAnswer } from '../../logic/grading';
+import { findMentionedObjects } from '../../logic/lessonWords';
+import { AnswerFeedback } from './AnswerFeedback';
+import { GapSentence } from './GapSentence';
+import { StepLabel } from './StepHeading';
+import type { StepProps } from './StepProps';
+import { WordBank } from './WordBank';
+
+const modeSchema = z.enum(['bank', 'typing']);
+
+export function GapFillStep(props: StepProps & { item: GapItem }): ReactElement {
+  const { lesson, content, source, header, item, progress, updateDraft, submitAnswer, advance } =
+    props;
+  const { step, itemIndex, answers, gapDraft: draft } = progress;
+  const [mode, setMode] = useStoredState(
+    getLessonStorageName(lesson.id, 'gapMode'),
+    modeSchema,
+    getDefaultGapMode(lesson.level),
+  );
+  const isChecked = answers.length > itemIndex;
+  const result = gradeGapAnswer(item, draft, mode);
+  const isCorrect = isPassingGrade(result.grade);
+  const solution = isChecked ? result.acceptedAnswer : null;
+  const sentence = fillGap(item, result.acceptedAnswer);
+  const canCheck = draft.trim() !== '';
+
+  // The dot on the missing object is a clue; its label appears with the feedback.
+  const markers = findMentionedObjects(lesson.objects, result.acceptedAnswer).map((object) => ({
+    position: object.position,
+    label: isChecked ? formatHeadword(object) : undefined,
+  }));
+  const focus = findMentionedObjects(lesson.objects, sentence).map(({ position }) => position);
+
+  function checkAnswer(): void {
+    if (canCheck) submitAnswer(isCorrect ? result.acceptedAnswer : draft);
+  }
+
+  function selectOption(option: string): void {
+    playSelectionHaptic();
+    if (isChecked) openWordSheet({ form: option, source });
+    else updateDraft({ gapDraft: option === draft ? '' : option });
+  }
+
+  function switchMode(): void {
+    setMode(mode === 'bank' ? 'typing' : 'bank');
+    updateDraft({ gapDraft: '' });
+  }
+
+  const footer = isChecked ? (
+    <AnswerFeedback
+      isCorrect={isCorrect}
+      itemIndex={itemIndex}
+      solution={sentence}
+      onContinue={advance}
+    >
+      {result.grade !== 'correct' && <AppText variant="row">{explainGapResult(result)}</AppText>}
+      <AppText>{item.translation}</AppText>
+    </AnswerFeedback>
+  ) : (
+    <Footer>
+      <Button label="Check" isDisabled={!canCheck} onPress={checkAnswer} />
+    </Footer>
+  );
+
+  return (
+    <ExerciseScreen
+      header={header}
+      footer={footer}
+      photoProps={{ photo: lesson.photo, markers, focus }}
+      scrollKey={itemIndex}
+      scrollAnchor={isChecked ? 'end' : 'start'}
+    >
+      <View style={styles.prompt}>
+        <StepLabel step={step} counter={`${itemIndex + 1} of ${content.gapFill.length}`} />
+        <GapSentence
+          item={item}
+          draft={mode === 'bank' ? draft : ''}
+          solution={solution}
+          source={source}
+        />
+        {mode === 'typing' && !isChecked && <AppText color="textMuted">Hint: {item.hint}</AppText>}
+      </View>
+      {mode === 'bank' ? (
+        <WordBank
+          options={item.options}
+          selectedOption={draft}
+          correctOption={solution}
+          onPress={selectOption}
+        />
+      ) : (
+        <AnswerField
+          value={draft}
+          placeholder="Type the missing word"
+          isLocked={isChecked}
+          onChangeText={(gapDraft) => updateDraft({ gapDraft })}
+          onSubmit={isChecked ? advance : checkAnswer}
+        />
+      )}
+      {!isChecked && (
+        <View style={styles.modeSwitch}>
+          <TextButton
+            label={mode === 'bank' ? 'Type it instead' : 'Use the word bank'}
+            icon={mode === 'bank' ? 'create-outline' : 'grid-outline'}
+            onPress={switchMode}
+          />
+        </View>
+      )}
+    </ExerciseScreen>
+  );
+}
+
+function explainGapResult({ grade, acceptedAnswer }: GapResult): string {
+  if (grade === 'missing_accent') return `Mind the accent: ${acceptedAnswer}`;
+  return grade === 'typo' ? `One letter off: ${acceptedAnswer}` : `Answer: ${acceptedAnswer}`;
+}
+
+const styles = StyleSheet.create({
+  prompt: { gap: spacing.sm },
+  modeSwitch: { alignItems: 'flex-start', marginTop: -spacing.sm },
+});
