@@ -7,7 +7,7 @@ import { useColors } from './themedStyles';
 const GRADIENTS = {
   hero: { from: 'heroStart', to: 'heroEnd', x2: 1, opacities: [1, 1] },
   premium: { from: 'premiumHeroStart', to: 'premiumHeroEnd', x2: 1, opacities: [1, 1] },
-  photoCaption: { from: 'photoBackdrop', to: 'photoBackdrop', x2: 0, opacities: [0, 0.8] },
+  photoCaption: { from: 'photoBackdrop', to: 'photoBackdrop', x2: 0, opacities: [0, 0.85] },
 } as const;
 
 /** Fills its parent, which sets the corner radius and `overflow: 'hidden'`. */

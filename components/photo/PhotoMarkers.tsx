@@ -46,11 +46,11 @@ export function PhotoMarkers({ markers, frame, photoRectangle }: PhotoMarkersPro
 
   return (
     <>
-      {labels.map(({ anchor, label, isSelected, onPress }, index) => {
+      {labels.map(({ position, anchor, label, isSelected, onPress }, index) => {
         const rectangle = rectangles[index];
         return (
           <Animated.View
-            key={label ?? index}
+            key={`${position.x},${position.y},${index}`}
             entering={FadeIn.duration(durations.slow).delay(index * STAGGER_MS)}
             style={styles.layer}
           >

@@ -1,0 +1,1 @@
+export { LessonChatScreen as default } from '@/modules/tutor/ui/chat/LessonChatScreen';

@@ -1,0 +1,1 @@
+export { DailyPhotoScreen as default } from '@/modules/daily-photo/ui/DailyPhotoScreen';

@@ -1,0 +1,29 @@
+import isPointInPolygon from 'point-in-polygon';
+
+import type { DailyObject, Position } from '@/lib/api/schema';
+
+type Outlined = Pick<DailyObject, 'polygon'>;
+
+/** `position` and the polygon are in 0-1 photo coordinates. */
+export function containsPosition({ polygon }: Outlined, { x, y }: Position): boolean {
+  return isPointInPolygon([x, y], polygon);
+}
+
+/** Where polygons overlap, returns the smallest, such as the bottle on the table. */
+export function findObjectAt<Item extends Outlined>(
+  objects: readonly Item[],
+  position: Position,
+): Item | undefined {
+  return objects
+    .filter((object) => containsPosition(object, position))
+    .sort((first, second) => computeArea(first) - computeArea(second))[0];
+}
+
+/** The shoelace formula. */
+function computeArea({ polygon }: Outlined): number {
+  const doubledArea = polygon.reduce((sum, [x = 0, y = 0], index) => {
+    const [nextX = 0, nextY = 0] = polygon[(index + 1) % polygon.length] ?? [];
+    return sum + x * nextY - nextX * y;
+  }, 0);
+  return Math.abs(doubledArea) / 2;
+}

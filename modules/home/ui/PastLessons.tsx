@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ListCard } from '@/components/ListCard';
+import { SectionHeader } from '@/components/SectionHeader';
+import { TextButton } from '@/components/TextButton';
+import { spacing } from '@/constants/theme';
+import { useLessons } from '@/modules/lesson/data/useLessons';
+import { LessonRow } from '@/modules/lesson/ui/LessonRow';
+
+const ROW_COUNT = 3;
+
+export function PastLessons(): ReactElement | null {
+  const { lessons = [] } = useLessons();
+  if (lessons.length === 0) return null;
+  return (
+    <View style={styles.section}>
+      <SectionHeader title="Your lessons">
+        <TextButton label="All lessons" onPress={() => router.push('/lessons')} />
+      </SectionHeader>
+      <ListCard>
+        {lessons.slice(0, ROW_COUNT).map((lesson) => (
+          <LessonRow key={lesson.id} lesson={lesson} />
+        ))}
+      </ListCard>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.xs },
+});
