@@ -3,11 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { formatHeadword, type SavedWord } from '@/modules/vocabulary/logic/savedWord';
+import { ExampleSentence } from '@/modules/vocabulary/ui/ExampleSentence';
 import { Headword } from '@/modules/vocabulary/ui/Headword';
 import { SpanishText } from '@/modules/vocabulary/ui/SpanishText';
 
-import { findFormsInExample } from '../../logic/exampleSentence';
-import { ExampleBox } from './ExampleBox';
 import { SpeakButtons } from './SpeakButtons';
 import { WordBackdrop } from './WordBackdrop';
 import { WordPhoto } from './WordPhoto';
@@ -44,16 +43,7 @@ export function FlashcardBack({ word }: { word: SavedWord }): ReactElement {
         </WordBackdrop>
       )}
       <SpeakButtons text={headword} />
-      {word.example !== '' && (
-        <ExampleBox>
-          <SpanishText
-            text={word.example}
-            source={source}
-            boldWords={findFormsInExample(word)}
-            isCentered
-          />
-        </ExampleBox>
-      )}
+      <ExampleSentence word={word} source={source} />
     </>
   );
 }

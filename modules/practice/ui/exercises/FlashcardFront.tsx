@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import * as z from 'zod/mini';
 
 import { AppText } from '@/components/AppText';
 import { TextButton } from '@/components/TextButton';
+import { createThemedStyles } from '@/components/themedStyles';
 import { Touchable } from '@/components/Touchable';
-import { spacing } from '@/constants/theme';
+import { radii, spacing } from '@/constants/theme';
 import { useStoredState } from '@/lib/storage/useStoredState';
 import { formatHeadword, type SavedWord } from '@/modules/vocabulary/logic/savedWord';
 
 import { hideWordInExample } from '../../logic/exampleSentence';
-import { ExampleBox } from './ExampleBox';
 import { Prompt, type PromptProps } from './Prompt';
 import { SpeakButtons } from './SpeakButtons';
 import { WordBackdrop } from './WordBackdrop';
@@ -22,6 +22,7 @@ interface FlashcardFrontProps {
 }
 
 export function FlashcardFront({ word, onFlip }: FlashcardFrontProps): ReactElement {
+  const styles = useStyles();
   const [isSpanishFirst, setIsSpanishFirst] = useStoredState(
     'flashcards.isSpanishFirst',
     z.boolean(),
@@ -47,11 +48,11 @@ export function FlashcardFront({ word, onFlip }: FlashcardFrontProps): ReactElem
           </WordBackdrop>
         )}
         {example ? (
-          <ExampleBox>
+          <View style={styles.example}>
             <AppText isSpanish isCentered>
               {example}
             </AppText>
-          </ExampleBox>
+          </View>
         ) : null}
       </Touchable>
       {isSpanishFirst && <SpeakButtons text={headword} />}
@@ -65,7 +66,12 @@ export function FlashcardFront({ word, onFlip }: FlashcardFrontProps): ReactElem
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   face: { flexGrow: 1, gap: spacing.lg },
   picture: { flexGrow: 1, minHeight: 120 },
-});
+  example: {
+    padding: spacing.md,
+    borderRadius: radii.button,
+    backgroundColor: colors.surfaceMuted,
+  },
+}));
