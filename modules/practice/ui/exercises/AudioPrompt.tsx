@@ -1,11 +1,11 @@
 import { type ReactElement, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withRepeat, withTiming } from 'react-native-reanimated';
+import { View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { createThemedStyles } from '@/components/themedStyles';
-import { durations, radii, spacing } from '@/constants/theme';
+import { radii, spacing } from '@/constants/theme';
 import { useSpeech } from '@/modules/vocabulary/data/useSpeech';
+import { Ripple } from '@/modules/vocabulary/ui/Ripple';
 import { SpeakButton } from '@/modules/vocabulary/ui/SpeakButton';
 
 interface AudioPromptProps {
@@ -21,19 +21,11 @@ export function AudioPrompt({ text, buttonSize }: AudioPromptProps): ReactElemen
     void speak(text);
   }, [speak, text]);
 
-  const haloStyle = useAnimatedStyle(() => {
-    const timing = { duration: durations.slow };
-    const scale = isSpeaking
-      ? withRepeat(withTiming(1.12, timing), -1, true)
-      : withTiming(1, timing);
-    return { transform: [{ scale }] };
-  }, [isSpeaking]);
-
   return (
     <View style={styles.row}>
       <View style={styles.side} />
-      <View style={{ padding: buttonSize / 8 }}>
-        <Animated.View style={[styles.halo, haloStyle]} />
+      <View style={[styles.halo, { padding: buttonSize / 8 }]}>
+        {isSpeaking && <Ripple />}
         <IconButton
           icon="volume-high"
           label="Play the word"
@@ -52,5 +44,5 @@ export function AudioPrompt({ text, buttonSize }: AudioPromptProps): ReactElemen
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   side: { flex: 1, alignItems: 'flex-start' },
-  halo: { ...StyleSheet.absoluteFill, borderRadius: radii.pill, backgroundColor: colors.highlight },
+  halo: { borderRadius: radii.pill, backgroundColor: colors.highlight },
 }));
