@@ -11,6 +11,7 @@ import httpx
 import typer
 from pydantic import BaseModel, ValidationError
 
+from ojeada.context import create_http_client
 from ojeada.enums import Goal, Interest, Level, NativeLanguage, VoiceId
 from ojeada.errors import ApiError
 from ojeada.lessons.generation import generate_content
@@ -18,7 +19,7 @@ from ojeada.lessons.tasks import LessonInput
 from ojeada.llm.client import ModelClient
 from ojeada.photos.analysis import analyze_photo, build_scene
 from ojeada.photos.images import normalize_image
-from ojeada.settings import Settings, load_settings
+from ojeada.settings import ModelSettings, load_settings
 from ojeada.teaching.learner import LearnerContext
 from ojeada.tutor.assessment import build_assessment
 from ojeada.tutor.schemas import Assessment
@@ -68,7 +69,7 @@ def check_model(
     text: Annotated[str, typer.Option(help="The description to correct.")] = SAMPLE_DESCRIPTION,
 ) -> None:
     """Run the model through analysis, a lesson and a correction for each of PHOTOS."""
-    settings = load_settings(Settings)
+    settings = load_settings(ModelSettings)
     learner = LearnerContext(
         level=level,
         native_language=language,
@@ -77,7 +78,7 @@ def check_model(
         interests=[Interest.FOOD],
     )
     failure_count = asyncio.run(
-        check_photos(ModelClient(settings, httpx.AsyncClient()), learner, photos, text)
+        check_photos(ModelClient(settings, create_http_client()), learner, photos, text)
     )
     if failure_count:
         raise typer.Exit(1)

@@ -14,7 +14,7 @@ from ojeada.context import AppContext
 from ojeada.llm.errors import ModelError, ModelRefusalError, ModelTimeoutError
 from ojeada.llm.retry_after import parse_retry_after
 from ojeada.llm.task import InputT, ModelTask, OutputT
-from ojeada.settings import Settings
+from ojeada.settings import ModelSettings
 
 logger = logging.getLogger(__name__)
 
@@ -53,7 +53,7 @@ class _AttemptError(Exception):
 
 @dataclass(frozen=True)
 class ModelClient:
-    settings: Settings
+    settings: ModelSettings
     http_client: httpx.AsyncClient
 
     async def generate(

@@ -22,7 +22,9 @@ class Correction(SQLModel, table=True):
     lesson_id: UUID | None = Field(
         default=None, foreign_key="lesson.id", ondelete="CASCADE", index=True
     )
-    daily_id: UUID | None = Field(default=None, foreign_key="daily_photo.id", ondelete="CASCADE")
+    daily_id: UUID | None = Field(
+        default=None, foreign_key="daily_photo.id", ondelete="CASCADE", index=True
+    )
     original: str
     corrected: str
     improved: str

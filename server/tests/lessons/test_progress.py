@@ -159,6 +159,15 @@ async def test_concurrent_answers_to_one_question_add_one_turn(
     assert len((await reload_lesson(client, learner, lesson))["turns"]) == 1
 
 
+async def test_repeated_turn_makes_no_second_model_call(client, learner, lesson, model):
+    turn_id = str(uuid4())
+
+    first, second = [await submit_turn(client, learner, lesson, id=turn_id) for _ in range(2)]
+
+    assert first.json() == second.json()
+    assert model.count_requests(TURN) == 1
+
+
 async def test_failed_turn_can_be_sent_again(client, learner, lesson, model):
     model.fail_next_call(TURN)
     turn_id = str(uuid4())

@@ -147,6 +147,7 @@ def test_unreadable_file_is_refused(data):
         normalize_image(data)
 
 
+@pytest.mark.filterwarnings("ignore::UserWarning:PIL")
 @given(
     image_format=st.sampled_from(["JPEG", "PNG", "WEBP"]),
     changes=st.dictionaries(st.integers(0, 700), st.integers(0, 255), max_size=4),

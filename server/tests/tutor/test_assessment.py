@@ -1,6 +1,7 @@
 import pytest
 from hypothesis import given
 from hypothesis import strategies as st
+from pydantic import ValidationError
 
 from ojeada.tutor.assessment import build_assessment
 from ojeada.tutor.tasks import AssessmentOutput
@@ -123,3 +124,9 @@ def test_text_that_is_not_spanish_scores_zero():
     assessment = assess_text("I has a cat", "I have a cat", ("has", "have"), is_spanish=False)
 
     assert (assessment.score, assessment.notes, assessment.corrected) == (0, [], "I has a cat")
+
+
+@pytest.mark.parametrize("model_score", [-1, 101])
+def test_score_outside_the_range_is_rejected(model_score):
+    with pytest.raises(ValidationError):
+        assess_text("Hola", "Hola", score=model_score)

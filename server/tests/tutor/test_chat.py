@@ -3,11 +3,14 @@ from collections import Counter
 from datetime import timedelta
 from uuid import uuid4
 
+import pytest
 import time_machine
+from sqlmodel import update
 
 from ojeada.accounts.models import Profile, User
 from ojeada.clock import get_current_time
 from ojeada.enums import Interest
+from ojeada.lessons.models import Lesson
 from ojeada.tutor.chat import HISTORY_WINDOW_SIZE
 from ojeada.tutor.starters import list_chat_starters
 from tests.pipeline.api import generate_lesson, get_json, get_quota, send_chat
@@ -129,6 +132,25 @@ async def test_tutor_knows_the_lesson_for_the_whole_thread(client, learner, mode
     chat_lesson = model.get_last_document(CHAT)["lesson"]
     assert chat_lesson["current_step"] == "gap_fill"
     assert chat_lesson["material"][0] == "Bebo café en una ___."
+
+
+@pytest.mark.parametrize(
+    ("step", "expected_text"),
+    [
+        (2, "¿Qué bebe Ana?"),
+        (3, "El café todavía está caliente."),
+        (4, "Describe la foto."),
+        (5, "¿Cómo tomas el café?"),
+    ],
+)
+async def test_tutor_sees_the_current_step(client, learner, model, session, step, expected_text):
+    lesson = await generate_lesson(client, learner)
+    await session.exec(update(Lesson).values(current_step=step))
+    await session.commit()
+
+    await send_chat(client, learner, lessonId=lesson["id"])
+
+    assert expected_text in model.get_last_document(CHAT)["lesson"]["material"]
 
 
 async def test_lesson_chat_is_separate_from_the_free_conversation(client, learner):
