@@ -1,7 +1,6 @@
 """The process-wide resources that routes, background tasks and scheduled jobs share."""
 
 from collections.abc import AsyncIterator, Mapping
-from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from typing import Annotated
 
@@ -56,16 +55,6 @@ def create_production_services(settings: Settings) -> Services:
 def create_context(settings: Settings, services: Services) -> AppContext:
     engine = create_database_engine(settings.database_url)
     return AppContext(settings, services, engine, create_session_factory(engine))
-
-
-@asynccontextmanager
-async def open_production_context(settings: Settings) -> AsyncIterator[AppContext]:
-    """Provide a context to a command-line command."""
-    context = create_context(settings, create_production_services(settings))
-    try:
-        yield context
-    finally:
-        await context.close()
 
 
 async def get_context(request: Request) -> AppContext:

@@ -642,6 +642,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["user.id"], ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("id"),
     )
+    op.create_index(op.f("ix_correction_daily_id"), "correction", ["daily_id"], unique=False)
     op.create_index(op.f("ix_correction_lesson_id"), "correction", ["lesson_id"], unique=False)
     op.create_index("ix_correction_user_daily", "correction", ["user_id", "daily_id"], unique=False)
     op.create_table(
@@ -680,6 +681,7 @@ def downgrade() -> None:
     op.drop_table("step_result")
     op.drop_index("ix_correction_user_daily", table_name="correction")
     op.drop_index(op.f("ix_correction_lesson_id"), table_name="correction")
+    op.drop_index(op.f("ix_correction_daily_id"), table_name="correction")
     op.drop_table("correction")
     op.drop_index("ix_chat_thread_user_updated", table_name="chat_thread")
     op.drop_index(op.f("ix_chat_thread_lesson_id"), table_name="chat_thread")
