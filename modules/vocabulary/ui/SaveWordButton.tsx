@@ -68,7 +68,9 @@ export function SaveWordButton({
       <View style={styles.saved}>
         <Icon name="bookmark" size={20} color="primary" />
         <AppText variant="row" color="primary" style={styles.savedLabel}>
-          Saved to your words
+          {savedWord.translation === sense.translation
+            ? 'Saved to your words'
+            : `Saved as “${savedWord.translation}”`}
         </AppText>
       </View>
     );
@@ -100,7 +102,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.md,
+    padding: spacing.md,
     borderRadius: radii.button,
     backgroundColor: colors.primaryTint,
   },
