@@ -126,6 +126,7 @@ test.describe('an offline save that the server refuses later', () => {
     await expect(getWordRow(page, 'la mesa')).toBeVisible();
     await saveFillerWords(learner, 50);
     await goOnline(page);
+    await expect(page.getByText('50 of 50')).toBeVisible();
     return learner;
   }
 
@@ -133,7 +134,6 @@ test.describe('an offline save that the server refuses later', () => {
     await saveRefusedWord(page);
 
     await expect(page.getByText("“la mesa” wasn't saved")).toBeVisible();
-    await expect(page.getByText('50 of 50')).toBeVisible();
     await page.reload();
     await expect(page.getByRole('heading', { name: "1 word wasn't saved" })).toBeVisible();
   });

@@ -20,6 +20,7 @@ export const wordChange = defineSyncOperation<WordChange>({
     } else {
       const word = await putWord(change);
       await confirmWord(word.id, word);
+      if (change.kind === 'save') removeRefusedWord(change.word.id);
     }
   },
   onRejected(change, error) {
@@ -52,13 +53,17 @@ function reportRefusedSave(word: SavedWord, error: ApiError): void {
   });
   if (!isOverLimit) return;
 
-  queryClient.setQueryData(refusedWordsQuery.queryKey, (words = []) => [
-    ...words.filter(({ id }) => id !== word.id),
-    word,
-  ]);
+  removeRefusedWord(word.id);
+  queryClient.setQueryData(refusedWordsQuery.queryKey, (words = []) => [...words, word]);
   // The phone allowed the save, so its word count or its tier is out of date.
   void queryClient.invalidateQueries(wordsQuery, { cancelRefetch: false });
   void refreshMe();
+}
+
+function removeRefusedWord(wordId: string): void {
+  queryClient.setQueryData(refusedWordsQuery.queryKey, (words) =>
+    words?.filter(({ id }) => id !== wordId),
+  );
 }
 
 function reportRefusedUpdate(wordId: string, error: ApiError): void {

@@ -8,33 +8,19 @@ import type { Box } from '../logic/savedWord';
 import { LAST_BOX } from '../logic/wordStatus';
 
 const BAR_HEIGHTS = [8, 10, 12, 14, 16];
-const BAR_WIDTH = 6;
-const BAR_GAP = 3;
-
-interface BoxMeterProps {
-  box: Box;
-  scale?: number;
-}
 
 /** Five rising bars, filled up to the word's box. */
-export function BoxMeter({ box, scale = 1 }: BoxMeterProps): ReactElement {
+export function BoxMeter({ box }: { box: Box }): ReactElement {
   const colors = useColors();
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={`Box ${box} of ${LAST_BOX}`}
-      style={[styles.meter, { gap: BAR_GAP * scale }]}
-    >
+    <View accessible role="img" aria-label={`Box ${box} of ${LAST_BOX}`} style={styles.meter}>
       {BAR_HEIGHTS.map((height, index) => (
         <View
           key={height}
-          style={{
-            width: BAR_WIDTH * scale,
-            height: height * scale,
-            borderRadius: radii.pill,
-            backgroundColor: index < box ? colors.accent : colors.border,
-          }}
+          style={[
+            styles.bar,
+            { height, backgroundColor: index < box ? colors.accent : colors.border },
+          ]}
         />
       ))}
     </View>
@@ -42,5 +28,6 @@ export function BoxMeter({ box, scale = 1 }: BoxMeterProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  meter: { flexDirection: 'row', alignItems: 'flex-end' },
+  meter: { flexDirection: 'row', alignItems: 'flex-end', gap: 3 },
+  bar: { width: 6, borderRadius: radii.pill },
 });

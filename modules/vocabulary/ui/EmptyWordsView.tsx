@@ -5,45 +5,56 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Icon } from '@/components/Icon';
-import { spacing } from '@/constants/theme';
+import { PhotoWithMarkers } from '@/components/photo/PhotoWithMarkers';
+import { radii, spacing } from '@/constants/theme';
 
 import { usePrefetchMeanings } from '../data/usePrefetchMeanings';
+import { openWordSheet } from './openWordSheet';
 import { SpanishText } from './SpanishText';
 
-const SAMPLE_SENTENCE = 'Hay una taza de café en la mesa.';
+const PHOTO = { source: require('@/assets/photos/cafe-espresso.jpg'), width: 600, height: 400 };
+const SENTENCE = 'La taza está en la mesa.';
+const MARKERS = [
+  { form: 'taza', position: { x: 0.37, y: 0.5 } },
+  { form: 'mesa', position: { x: 0.87, y: 0.4 } },
+].map(({ form, position }) => ({
+  position,
+  label: `la ${form}`,
+  onPress: () => openWordSheet({ form, sentence: SENTENCE }),
+}));
 
 /** Teaches how words are saved, with a sentence to try it on. */
 export function EmptyWordsView(): ReactElement {
-  usePrefetchMeanings([SAMPLE_SENTENCE]);
+  usePrefetchMeanings([SENTENCE]);
   return (
     <View style={styles.view}>
-      <View style={styles.group}>
+      <Card style={styles.card}>
+        <PhotoWithMarkers photo={PHOTO} markers={MARKERS} style={styles.photo} />
+        <View style={styles.sample}>
+          <AppText variant="eyebrow" color="primary" isCentered>
+            Try it: tap a word
+          </AppText>
+          <SpanishText text={SENTENCE} variant="exercise" isCentered />
+        </View>
+      </Card>
+      <View style={styles.explanation}>
         <AppText role="heading" variant="heading" isCentered>
           Save your first word
         </AppText>
         <AppText color="textMuted" isCentered>
-          Tap any Spanish word in Ojeada to hear it and save it. It keeps its photo and sentence,
-          and comes back just before you would forget it.
+          Tap any Spanish word in Ojeada to hear it and save it. It comes back for review just
+          before you would forget it.
         </AppText>
       </View>
-      <Card style={styles.sample}>
-        <View style={styles.hint}>
-          <Icon name="hand-left" size={16} color="primary" />
-          <AppText variant="eyebrow" color="primary">
-            Try it: tap a word
-          </AppText>
-        </View>
-        <SpanishText text={SAMPLE_SENTENCE} variant="exercise" isCentered />
-      </Card>
       <Button label="Look up a word" icon="search" onPress={() => router.push('/add-word')} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  view: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl },
-  group: { gap: spacing.sm },
-  sample: { alignItems: 'center', gap: spacing.sm, padding: spacing.xl },
-  hint: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  view: { flexGrow: 1, justifyContent: 'center', gap: spacing.screen },
+  card: { padding: spacing.sm },
+  photo: { aspectRatio: 3 / 2, borderRadius: radii.tile },
+  sample: { padding: spacing.sm, paddingTop: spacing.lg },
+  explanation: { gap: spacing.xs },
 });

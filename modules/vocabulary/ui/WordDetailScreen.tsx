@@ -1,9 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { Divider } from '@/components/Divider';
 import { ErrorView } from '@/components/ErrorView';
 import { Footer } from '@/components/Footer';
 import { IconButton } from '@/components/IconButton';
@@ -23,6 +24,7 @@ import { MeaningEditor } from './MeaningEditor';
 import { useWordDeletion } from './useWordDeletion';
 import { WordHeading } from './WordHeading';
 import { WordProgressCard } from './WordProgressCard';
+import { WordThumbnail } from './WordThumbnail';
 
 export function WordDetailScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -99,7 +101,13 @@ function WordDetail({ word, onDeleted }: WordDetailProps): ReactElement {
         />
       )}
       <Card style={styles.card}>
-        <WordHeading word={word} />
+        {!photo && (
+          <View style={styles.initial}>
+            <WordThumbnail word={word} size={88} />
+          </View>
+        )}
+        <WordHeading word={word} isCentered={!photo} />
+        {!photo && <Divider />}
         <MeaningEditor word={word} />
         <ExampleSentence word={word} source={{ photo, objects: [word] }} />
       </Card>
@@ -111,5 +119,6 @@ function WordDetail({ word, onDeleted }: WordDetailProps): ReactElement {
 
 const styles = StyleSheet.create({
   photo: { aspectRatio: 16 / 10 },
+  initial: { alignItems: 'center', paddingTop: spacing.sm },
   card: { gap: spacing.sm },
 });

@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { parseISO } from 'date-fns/parseISO';
 import { router } from 'expo-router';
-import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useMemo, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { TextButton } from '@/components/TextButton';
@@ -21,6 +20,8 @@ import { WordSearch } from './WordSearch';
 import { WordsSummary } from './WordsSummary';
 
 const ALL_WORDS: WordCriteria = { filter: 'all', query: '' };
+const FIRST_ROW_COUNT = 8;
+const RENDERED_SCREEN_COUNT = 7;
 
 interface WordListProps {
   words: SavedWord[];
@@ -34,12 +35,8 @@ export function WordList({ words, onRefresh }: WordListProps): ReactElement {
   const [isRefreshing, setIsRefreshing] = useState(false);
   const { requestDeletion, confirmationSheet } = useWordDeletion();
 
-  const appliedCriteria = useDeferredValue(criteria);
   const counts = useMemo(() => countWords(words, today), [words, today]);
-  const matches = useMemo(
-    () => filterWords(words, appliedCriteria, today),
-    [words, appliedCriteria, today],
-  );
+  const matches = useMemo(() => filterWords(words, criteria, today), [words, criteria, today]);
   const isSearching = criteria.query !== '';
 
   function openPractice(): void {
@@ -71,9 +68,10 @@ export function WordList({ words, onRefresh }: WordListProps): ReactElement {
     </View>
   );
 
+  // Not FlashList: it throws when a search shrinks its data (Shopify/flash-list#2291, #2440).
   return (
     <>
-      <FlashList
+      <FlatList
         data={matches}
         keyExtractor={(word) => word.id}
         renderItem={({ item: word, index }) => (
@@ -88,12 +86,13 @@ export function WordList({ words, onRefresh }: WordListProps): ReactElement {
         ListHeaderComponent={header}
         ListEmptyComponent={
           <View style={styles.empty}>
-            <NoMatchesView criteria={appliedCriteria} onChange={setCriteria} />
+            <NoMatchesView criteria={criteria} onChange={setCriteria} />
           </View>
         }
         refreshing={isRefreshing}
         onRefresh={refreshWords}
-        maintainVisibleContentPosition={{ disabled: true }}
+        initialNumToRender={FIRST_ROW_COUNT}
+        windowSize={RENDERED_SCREEN_COUNT}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}

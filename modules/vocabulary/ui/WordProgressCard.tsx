@@ -20,12 +20,12 @@ export function WordProgressCard({ word }: { word: SavedWord }): ReactElement {
   return (
     <ListCard>
       <View style={styles.row}>
-        <BoxMeter box={word.box} scale={1.5} />
+        <BoxMeter box={word.box} />
         <AppText variant="row" style={styles.label}>
           Box {word.box} of {LAST_BOX}
         </AppText>
-        {isMastered(word) && <Badge label="Mastered" icon="trophy" />}
-        {isTricky(word) && <Badge label="Tricky" icon="flash" tone="warning" />}
+        {isMastered(word) && <Badge label="Mastered" />}
+        {isTricky(word) && <Badge label="Tricky" tone="warning" />}
       </View>
       <Fact
         label="Next review"
@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.md,
+    gap: spacing.sm,
     paddingVertical: spacing.md,
   },
   label: { flexGrow: 1 },

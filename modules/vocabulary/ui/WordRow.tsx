@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, type ReactElement, useEffect, useRef } from 'react';
+import { memo, type ReactElement, useRef } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -16,6 +16,7 @@ import { WordThumbnail } from './WordThumbnail';
 
 const DELETE_ACTION_WIDTH = 120;
 const DELETE_SWIPE_DISTANCE = 90;
+const LONG_LEMMA_LENGTH = 13;
 
 interface WordRowProps {
   word: SavedWord;
@@ -40,12 +41,6 @@ export const WordRow = memo(function WordRow({
   const headword = formatHeadword(word);
   const dueLabel = formatDueDate(word, today);
   const isWordDue = isDue(word, today);
-
-  // FlashList reuses this component for other words.
-  useEffect(() => {
-    if (isSwiping.current) swipeable.current?.reset();
-    isSwiping.current = false;
-  }, [word.id]);
 
   function openWord(): void {
     if (!isSwiping.current) router.push({ pathname: '/word/[id]', params: { id: word.id } });
@@ -75,7 +70,11 @@ export const WordRow = memo(function WordRow({
         >
           <WordThumbnail word={word} />
           <View style={styles.text}>
-            <AppText variant="row" isSpanish numberOfLines={2}>
+            <AppText
+              variant={word.lemma.length > LONG_LEMMA_LENGTH ? 'label' : 'row'}
+              isSpanish
+              numberOfLines={2}
+            >
               {headword}
             </AppText>
             <AppText variant="caption" color="textMuted" numberOfLines={1}>
@@ -133,7 +132,7 @@ const useStyles = createThemedStyles((colors) => ({
   surface: { backgroundColor: colors.surface },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
   text: { flex: 1 },
-  progress: { alignItems: 'flex-end', gap: spacing.xs, paddingRight: spacing.xs },
+  progress: { alignItems: 'flex-end', gap: spacing.xs },
   divider: { height: 1, marginHorizontal: spacing.md, backgroundColor: colors.border },
   deleteAction: {
     width: DELETE_ACTION_WIDTH,
