@@ -3,6 +3,8 @@ import { readFile } from 'node:fs/promises';
 
 import { chromium } from '@playwright/test';
 
+import { browserOptions } from '@/tests/e2e/support/environment';
+
 const ICON_DIRECTORY = 'assets/icons';
 const EMERALD_GRADIENT = 'linear-gradient(150deg, #10B981, #047857 65%, #065F46)';
 
@@ -27,9 +29,7 @@ const ICONS: Icon[] = [
 
 async function renderIcons(): Promise<void> {
   const mark = await readFile(`${ICON_DIRECTORY}/mark.svg`, 'utf8');
-  const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium',
-  });
+  const browser = await chromium.launch(browserOptions?.launchOptions);
   const page = await browser.newPage();
   for (const { name, size, markScale, color, background } of ICONS) {
     await page.setViewportSize({ width: size, height: size });

@@ -2,41 +2,32 @@ import { addDays } from 'date-fns/addDays';
 import { parseISO } from 'date-fns/parseISO';
 import * as Notifications from 'expo-notifications';
 
+import { REMINDER_MESSAGES } from '@/constants/reminderMessages';
+
 import type { Push } from './Services';
 
 const CHANNEL_ID = 'reminders';
 
-/**
- * One single notification a day, because a repeating trigger can neither skip an active day nor
- * stop after three. Scheduling under the same identifier replaces the earlier notification.
- */
-const REMINDERS = [
-  {
-    identifier: 'reminder-day-1',
-    content: { title: '¿Qué ves hoy?', body: 'Take one photo and learn to say what is in it.' },
-  },
-  {
-    identifier: 'reminder-day-2',
-    content: { title: '¿Tienes cinco minutos?', body: 'That is all a little Spanish takes.' },
-  },
-  {
-    identifier: 'reminder-day-3',
-    content: {
-      title: 'Hasta pronto',
-      body: "We'll pause these reminders for now. Your words are here when you're ready.",
-    },
-  },
-];
+/** The request in progress. Its prompt backgrounds the app, which makes callers ask again. */
+let permissionRequest: Promise<boolean> | null = null;
+
+async function promptIfNeeded(): Promise<boolean> {
+  // Android shows its permission prompt only once a channel exists.
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: 'Daily reminder',
+    importance: Notifications.AndroidImportance.DEFAULT,
+  });
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (granted || !canAskAgain) return granted;
+  return (await Notifications.requestPermissionsAsync()).granted;
+}
 
 export const devicePush: Push = {
-  async requestPermission() {
-    // Android shows its permission prompt only once a channel exists.
-    await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-      name: 'Daily reminder',
-      importance: Notifications.AndroidImportance.DEFAULT,
+  requestPermission() {
+    permissionRequest ??= promptIfNeeded().finally(() => {
+      permissionRequest = null;
     });
-    const { granted } = await Notifications.requestPermissionsAsync();
-    return granted;
+    return permissionRequest;
   },
 
   async getToken() {
@@ -49,12 +40,15 @@ export const devicePush: Push = {
     }
   },
 
+  // Single notifications, because a repeating trigger can neither skip a day nor stop after three.
   async scheduleDaily(time, firstDate) {
     const firstReminderAt = parseISO(`${firstDate}T${time}`);
     await Promise.all(
-      REMINDERS.map((reminder, dayIndex) =>
+      REMINDER_MESSAGES.map((content, dayIndex) =>
         Notifications.scheduleNotificationAsync({
-          ...reminder,
+          // Scheduling under the same identifier replaces the earlier notification.
+          identifier: `reminder-${dayIndex}`,
+          content,
           trigger: {
             type: Notifications.SchedulableTriggerInputTypes.DATE,
             date: addDays(firstReminderAt, dayIndex),

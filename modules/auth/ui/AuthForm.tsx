@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -38,7 +38,14 @@ export function AuthForm({
       footer={
         <Footer>
           {error && <ErrorNotice error={error} />}
-          <Button label={submitLabel} isLoading={isSubmitting} onPress={() => onSubmit()} />
+          <Button
+            label={submitLabel}
+            isLoading={isSubmitting}
+            onPress={() => {
+              Keyboard.dismiss();
+              onSubmit();
+            }}
+          />
         </Footer>
       }
     >

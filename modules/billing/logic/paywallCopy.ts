@@ -6,7 +6,7 @@ export const PAYWALL_COPY: Record<PaywallReason, { title: string; message: strin
     message: "You've used today's free lesson. The next one opens at midnight.",
   },
   words: {
-    title: 'Make room for more words',
+    title: 'Keep every word',
     message: 'Your free word list is full. Those words stay saved, and Premium has no limit.',
   },
   mode: {
@@ -18,7 +18,7 @@ export const PAYWALL_COPY: Record<PaywallReason, { title: string; message: strin
     message: 'Premium unlocks them all, and makes new ones on any subject you name.',
   },
   chat: {
-    title: 'Keep the conversation going',
+    title: 'Keep on talking',
     message: "You've sent today's free messages. You get more at midnight.",
   },
   upgrade: {

@@ -10,7 +10,7 @@ import { radii, shadows, spacing } from '@/constants/theme';
 const CARD_SIZE = 88;
 
 const CARDS = [
-  { source: require('@/assets/photos/tourist-with-camera.jpg'), label: 'el reloj', angle: '-8deg' },
+  { source: require('@/assets/photos/cafe-espresso.jpg'), label: 'la taza', angle: '-8deg' },
   { source: require('@/assets/photos/kitten-with-yarn.jpg'), label: 'el gato', angle: '3deg' },
 ];
 

@@ -2,8 +2,7 @@ import { useState } from 'react';
 
 import { useServices } from '@/lib/services/ServicesContext';
 
-export const PERMISSION_REFUSED_MESSAGE =
-  "Reminders are off because your phone blocks Ojeada's notifications.";
+export const PERMISSION_REFUSED_MESSAGE = 'Reminders are off: notifications are blocked.';
 
 interface ReminderPermission {
   /** True if the latest request was refused. */

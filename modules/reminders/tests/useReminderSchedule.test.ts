@@ -22,6 +22,7 @@ jest.mock('expo-notifications', () => ({
   AndroidImportance: { DEFAULT: 5 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   setNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
@@ -47,6 +48,7 @@ beforeEach(() => {
   scheduledDates.clear();
   setDeviceConnected(false);
   useSession.setState({ status: 'signedIn' });
+  notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
   notifications.requestPermissionsAsync.mockResolvedValue({ granted: true });
   notifications.getDevicePushTokenAsync.mockRejectedValue(new Error('No push project'));
   notifications.cancelAllScheduledNotificationsAsync.mockImplementation(async () =>
@@ -136,6 +138,21 @@ it('creates the Android channel before it asks for permission', async () => {
   );
 });
 
+it('shows no prompt once permission is granted', async () => {
+  notifications.getPermissionsAsync.mockResolvedValue({ granted: true, canAskAgain: true });
+
+  await openAppAt('2027-01-11T09:00');
+
+  expect(notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+  expect(getScheduledTimes()).toHaveLength(3);
+});
+
+it('shows one prompt for concurrent permission requests', async () => {
+  await Promise.all([devicePush.requestPermission(), devicePush.requestPermission()]);
+
+  expect(notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
+});
+
 it('turns the reminder off with a note when permission is refused', async () => {
   notifications.requestPermissionsAsync.mockResolvedValue({ granted: false });
 
@@ -146,7 +163,7 @@ it('turns the reminder off with a note when permission is refused', async () => 
 });
 
 it('cancels reminders without asking for permission while the switch is off', async () => {
-  scheduledDates.set('reminder-day-1', new Date('2027-01-11T21:00'));
+  scheduledDates.set('reminder-0', new Date('2027-01-11T21:00'));
 
   await openAppAt('2027-01-11T09:00', { reminderOn: false });
 

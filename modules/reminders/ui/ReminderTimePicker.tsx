@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { Chip } from '@/components/Chip';
-import type { IconName } from '@/components/Icon';
+import { Icon, type IconName } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { createThemedStyles } from '@/components/themedStyles';
+import { Touchable } from '@/components/Touchable';
 import { radii, spacing } from '@/constants/theme';
 import { playSelectionHaptic } from '@/lib/feedback/haptics';
 
@@ -51,14 +51,23 @@ export function ReminderTimePicker({ value, onChange }: ReminderTimePickerProps)
       </Card>
       <View role="radiogroup" aria-label="Suggested times" style={styles.presets}>
         {PRESETS.map(({ label, icon, time }) => (
-          <Chip
+          <Touchable
             key={time}
             role="radio"
-            label={label}
-            icon={icon}
-            isSelected={time === value}
+            aria-checked={time === value}
             onPress={() => selectTime(time)}
-          />
+            style={[styles.preset, time === value && styles.selectedPreset]}
+          >
+            <Icon name={icon} color={time === value ? 'onPrimary' : 'textMuted'} />
+            <AppText
+              variant="captionBold"
+              color={time === value ? 'onPrimary' : 'textMuted'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
+              {label}
+            </AppText>
+          </Touchable>
         ))}
       </View>
     </View>
@@ -113,10 +122,14 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.button,
     backgroundColor: colors.primaryTint,
   },
-  presets: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: spacing.sm,
+  presets: { flexDirection: 'row', gap: spacing.sm },
+  preset: {
+    flex: 1,
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.sm + 2,
+    borderRadius: radii.button,
+    backgroundColor: colors.surfaceMuted,
   },
+  selectedPreset: { backgroundColor: colors.primary },
 }));

@@ -12,8 +12,8 @@ export function InterestsStep(): ReactElement {
   return (
     <StepFrame
       stepNumber={4}
-      title="What do you like to talk about?"
-      subtitle="Choose at least one."
+      title="What are you into?"
+      subtitle="Choose at least one to talk about."
       actions={
         <Button
           label="Continue"

@@ -8,6 +8,7 @@ import { useIs24HourClock } from '@/modules/reminders/data/useIs24HourClock';
 import { useReminderPermission } from '@/modules/reminders/data/useReminderPermission';
 import { formatTime } from '@/modules/reminders/logic/reminderTime';
 import { PermissionNotice } from '@/modules/reminders/ui/PermissionNotice';
+import { ReminderPreview } from '@/modules/reminders/ui/ReminderPreview';
 import { ReminderTimePicker } from '@/modules/reminders/ui/ReminderTimePicker';
 
 import { useDraft } from '../../data/draft';
@@ -34,8 +35,8 @@ export function ReminderStep(): ReactElement {
   return (
     <StepFrame
       stepNumber={5}
-      title="When should we remind you?"
-      subtitle="Once a day, and only if you haven't practised yet."
+      title="Make it a habit"
+      subtitle="One gentle reminder a day, and none on days when you have already practised."
       actions={
         <>
           {createProfile.error ? (
@@ -60,6 +61,7 @@ export function ReminderStep(): ReactElement {
         value={draft.reminderTime}
         onChange={(reminderTime) => updateDraft({ reminderTime })}
       />
+      <ReminderPreview timeText={timeText} />
     </StepFrame>
   );
 }
