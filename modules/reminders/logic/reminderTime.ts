@@ -23,7 +23,7 @@ export function shiftTime(time: string, minuteCount: number): string {
     .join(':');
 }
 
-export interface TimeParts {
+interface TimeParts {
   hour: string;
   minute: string;
   /** Null on a 24-hour clock. */
