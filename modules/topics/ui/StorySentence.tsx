@@ -80,7 +80,9 @@ const useStyles = createThemedStyles((colors) => ({
   highlight: {
     ...StyleSheet.absoluteFill,
     borderRadius: radii.button,
-    backgroundColor: colors.highlight,
+    borderWidth: 2,
+    borderColor: colors.accent,
+    backgroundColor: colors.primaryTint,
   },
   target: {
     width: sizes.touchTarget,

@@ -1,5 +1,6 @@
-import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, type RefObject, useRef, useState } from 'react';
+import { type ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { AppText } from '@/components/AppText';
 import { SegmentedControl } from '@/components/SegmentedControl';
@@ -20,15 +21,26 @@ const SECTIONS = [
   { value: 'stories', label: 'Stories' },
 ] as const;
 
+type Section = (typeof SECTIONS)[number]['value'];
+
 interface TopicBodyProps {
   topic: TopicDetail;
   content: TopicContent;
+  scrollView: RefObject<ScrollView | null>;
 }
 
-export function TopicBody({ topic, content }: TopicBodyProps): ReactElement {
-  const [section, setSection] = useState<(typeof SECTIONS)[number]['value']>('words');
+export function TopicBody({ topic, content, scrollView }: TopicBodyProps): ReactElement {
+  const [section, setSection] = useState<Section>('words');
+  const tabsOffset = useRef(0);
+  const isMotionReduced = useReducedMotion();
   const spanishTitle = topic.spanishTitle ?? '';
   usePrefetchMeanings([spanishTitle, ...listSpanishTexts(content)]);
+
+  function showSection(nextSection: Section): void {
+    setSection(nextSection);
+    // On a small phone the section starts below the visible area.
+    scrollView.current?.scrollTo({ y: tabsOffset.current, animated: !isMotionReduced });
+  }
 
   return (
     <>
@@ -37,7 +49,13 @@ export function TopicBody({ topic, content }: TopicBodyProps): ReactElement {
         <SpanishText text={spanishTitle} variant="title" />
         {topic.description && <AppText color="textMuted">{topic.description}</AppText>}
       </View>
-      <SegmentedControl segments={SECTIONS} value={section} onChange={setSection} />
+      <View
+        onLayout={({ nativeEvent }) => {
+          tabsOffset.current = nativeEvent.layout.y;
+        }}
+      >
+        <SegmentedControl segments={SECTIONS} value={section} onChange={showSection} />
+      </View>
       {section === 'words' && (
         <>
           <PractiseWordsButton words={content.words} />

@@ -12,7 +12,7 @@ import { openWordSheet } from '@/modules/vocabulary/ui/openWordSheet';
 
 import { TilePattern } from './TilePattern';
 
-export const HERO_HEIGHT = 220;
+export const HERO_ASPECT_RATIO = 3 / 2;
 const PHOTO_MARKER_COUNT = 4;
 
 /** Where a custom topic's first words are pinned on its tiles, in 0-1 coordinates. */
@@ -57,5 +57,5 @@ function buildMarker(sense: TopicWord, position: Point, photo: PhotoReference | 
 }
 
 const styles = StyleSheet.create({
-  hero: { height: HERO_HEIGHT, borderRadius: radii.card, overflow: 'hidden' },
+  hero: { aspectRatio: HERO_ASPECT_RATIO, borderRadius: radii.card, overflow: 'hidden' },
 });

@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
+import type { ScrollView } from 'react-native';
 
+import { ErrorView } from '@/components/ErrorView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { hasStatus } from '@/lib/api/errors';
@@ -16,7 +18,8 @@ import {
   GeneratingTopic,
   LoadingTopic,
   LockedTopic,
-  UnavailableTopic,
+  MissingTopic,
+  RetryFooter,
 } from './TopicStates';
 
 export function TopicScreen(): ReactElement {
@@ -27,31 +30,34 @@ export function TopicScreen(): ReactElement {
   const isLockedByTier = summary !== undefined && isTopicLocked(summary, isPremium);
   const { data: detail, error, refetch } = useTopic(id, !isLockedByTier);
   const topic = detail ?? summary;
-  const isLocked = isLockedByTier || hasStatus(error, 402);
-  const isMissing = hasStatus(error, 404, 422);
-  const content = !isLocked && !isMissing && detail?.content;
+  const scrollView = useRef<ScrollView>(null);
 
-  function renderBody(): ReactElement {
-    if (detail && content) return <TopicBody topic={detail} content={content} />;
-    if (isLocked) return <LockedTopic />;
-    if (isMissing || (error && !detail))
-      return <UnavailableTopic error={error} onRetry={refetch} />;
-    if (topic?.status === 'generating') return <GeneratingTopic topic={topic} />;
-    if (topic?.status === 'failed') return <FailedTopic topic={topic} />;
-    return <LoadingTopic />;
+  function getLayout(): { body: ReactElement; footer?: ReactElement } {
+    if (isLockedByTier || hasStatus(error, 402)) return { body: <LockedTopic /> };
+    if (hasStatus(error, 404, 422)) return { body: <MissingTopic /> };
+    if (detail?.content) {
+      return {
+        body: <TopicBody topic={detail} content={detail.content} scrollView={scrollView} />,
+        footer: <StartLessonFooter topic={detail} />,
+      };
+    }
+    if (error && !detail) return { body: <ErrorView error={error} onRetry={refetch} /> };
+    if (topic?.status === 'generating') return { body: <GeneratingTopic topic={topic} /> };
+    if (topic?.status === 'failed') {
+      return { body: <FailedTopic topic={topic} />, footer: <RetryFooter topicId={id} /> };
+    }
+    return { body: <LoadingTopic /> };
   }
 
+  const { body, footer } = getLayout();
+  const deleteButton = topic?.isCustom && <DeleteTopicButton topic={topic} />;
   return (
     <Screen
-      header={
-        <ScreenHeader
-          title={topic?.title}
-          trailing={topic?.isCustom && <DeleteTopicButton topic={topic} />}
-        />
-      }
-      footer={detail && content && <StartLessonFooter topic={detail} />}
+      scrollRef={scrollView}
+      header={<ScreenHeader title={topic?.title} trailing={deleteButton} />}
+      footer={footer}
     >
-      {renderBody()}
+      {body}
     </Screen>
   );
 }

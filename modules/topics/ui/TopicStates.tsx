@@ -4,23 +4,22 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { ErrorView } from '@/components/ErrorView';
+import { Footer } from '@/components/Footer';
 import { ErrorNotice } from '@/components/Notice';
 import { Skeleton } from '@/components/Skeleton';
 import { StateView } from '@/components/StateView';
 import { radii, spacing } from '@/constants/theme';
-import { hasStatus } from '@/lib/api/errors';
 import type { TopicSummary } from '@/lib/api/schema';
 import { openPaywall } from '@/modules/billing/ui/openPaywall';
 
 import { useRetryTopic } from '../data/topics.mutations';
 import { TopicCover } from './TopicCover';
-import { HERO_HEIGHT } from './TopicHero';
+import { HERO_ASPECT_RATIO } from './TopicHero';
 
 const BODY_SKELETON_HEIGHTS = [44, 56, 56, 56];
 
 export function LoadingTopic(): ReactElement {
-  return <Skeleton heights={[HERO_HEIGHT, 72, ...BODY_SKELETON_HEIGHTS]} />;
+  return <Skeleton heights={[230, 72, ...BODY_SKELETON_HEIGHTS]} />;
 }
 
 export function GeneratingTopic({ topic }: { topic: TopicSummary }): ReactElement {
@@ -41,7 +40,6 @@ export function GeneratingTopic({ topic }: { topic: TopicSummary }): ReactElemen
 }
 
 export function FailedTopic({ topic }: { topic: TopicSummary }): ReactElement {
-  const retry = useRetryTopic(topic.id);
   return (
     <>
       <TopicCover topic={topic} style={styles.cover} />
@@ -51,6 +49,14 @@ export function FailedTopic({ topic }: { topic: TopicSummary }): ReactElement {
         </AppText>
         <AppText color="textMuted">{topic.failureMessage}</AppText>
       </View>
+    </>
+  );
+}
+
+export function RetryFooter({ topicId }: { topicId: string }): ReactElement {
+  const retry = useRetryTopic(topicId);
+  return (
+    <Footer>
       {retry.error && <ErrorNotice error={retry.error} />}
       <Button
         label="Try again"
@@ -58,7 +64,7 @@ export function FailedTopic({ topic }: { topic: TopicSummary }): ReactElement {
         isLoading={retry.isPending}
         onPress={() => retry.mutate()}
       />
-    </>
+    </Footer>
   );
 }
 
@@ -75,13 +81,7 @@ export function LockedTopic(): ReactElement {
   );
 }
 
-interface UnavailableTopicProps {
-  error: unknown;
-  onRetry: () => void;
-}
-
-export function UnavailableTopic({ error, onRetry }: UnavailableTopicProps): ReactElement {
-  if (!hasStatus(error, 404, 422)) return <ErrorView error={error} onRetry={onRetry} />;
+export function MissingTopic(): ReactElement {
   return (
     <StateView icon="grid" title="This topic is gone" message="It may have been deleted.">
       <Button
@@ -94,6 +94,6 @@ export function UnavailableTopic({ error, onRetry }: UnavailableTopicProps): Rea
 }
 
 const styles = StyleSheet.create({
-  cover: { height: HERO_HEIGHT, borderRadius: radii.card },
+  cover: { aspectRatio: HERO_ASPECT_RATIO, borderRadius: radii.card },
   message: { gap: spacing.xs },
 });
