@@ -24,7 +24,6 @@ from ojeada.database import migrate_database
 from ojeada.logs import configure_logging
 from ojeada.settings import SERVER_DIRECTORY, DatabaseSettings, load_settings
 
-
 STOP_SIGNALS = (signal.SIGINT, signal.SIGTERM)
 
 
