@@ -58,7 +58,7 @@ test('a new photo', async ({ page }) => {
   await page.getByLabel('Choose a photo').setInputFiles('dev/photos/CREDITS.md');
   await expect(page.getByRole('alert')).toBeVisible();
   await captureAdminScreen(page, 'upload-refused');
-  await uploadPhoto(page, '2090-05-01', 'castle-on-river.jpg');
+  await uploadPhoto(page, '2090-05-01', 'dev/photos/castle-on-river.jpg');
   await captureAdminScreen(page, 'editor-empty');
   await drawObject(page, parsePoints('0.21,0.53 0.53,0.53 0.54,0.65 0.2,0.61'), 'puente', 'bridge');
   await clickPoints(page, parsePoints('0.18,0.99 0.59,0.8 0.9,0.64 0.99,0.65 0.99,0.87'));

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import accounts from '@/dev/accounts.json';
 
@@ -9,6 +9,8 @@ export const DESKTOP_VIEWPORT = { width: 1280, height: 900 };
 
 /** [x, y], as fractions of the photo's width and height. */
 export type Point = [number, number];
+
+type UploadFile = Parameters<Locator['setInputFiles']>[0];
 
 /** Parses "x,y x,y …". */
 export function parsePoints(points: string) {
@@ -22,10 +24,10 @@ export async function signInOperator(page: Page, password = accounts.operator.pa
   await page.getByRole('button', { name: 'Sign in' }).click();
 }
 
-export async function uploadPhoto(page: Page, date: string, fileName: string) {
+export async function uploadPhoto(page: Page, date: string, file: UploadFile) {
   await page.getByRole('button', { name: 'Sign out' }).waitFor();
   await page.goto(`${ADMIN_URL}photos/new?date=${date}`);
-  await page.getByLabel('Choose a photo').setInputFiles(`dev/photos/${fileName}`);
+  await page.getByLabel('Choose a photo').setInputFiles(file);
   await page.waitForURL(/photos\/[0-9a-f-]{36}/);
 }
 
