@@ -9,6 +9,8 @@ import {
   createLessonAtStep,
   describePhoto,
   getButton,
+  getLessonRow,
+  LESSON_TASK_NAMES,
   openLessonAtStep,
   playConversation,
   pressButton,
@@ -18,11 +20,9 @@ import {
 } from '../e2e/support/lessons';
 import { captureScreen } from './captureScreen';
 
-const LESSON_TASKS = ['GapFillOutput', 'ReadingOutput', 'SpeakingOutput'];
-
 test('building', { tag: '@model-switch' }, async ({ page, setModel }) => {
   const learner = await createLearner();
-  await setModel({ mode: 'hang', taskNames: LESSON_TASKS });
+  await setModel({ mode: 'hang', taskNames: LESSON_TASK_NAMES });
   await openApp(page, { learner, path: `/lesson/${await requestLesson(learner)}` });
   await expect(getButton(page, 'Building your lesson…')).toBeVisible();
   await captureScreen(page, 'lesson-building');
@@ -34,7 +34,7 @@ test('building', { tag: '@model-switch' }, async ({ page, setModel }) => {
 
 test('failure', { tag: '@model-switch' }, async ({ page, setModel }) => {
   const learner = await createLearner();
-  await setModel({ mode: 'error', taskNames: LESSON_TASKS });
+  await setModel({ mode: 'error', taskNames: LESSON_TASK_NAMES });
   const id = await requestLesson(learner, 'living-room-wine-drum.jpg');
   await openApp(page, { learner, path: `/lesson/${id}` });
   await expect(getButton(page, 'Try again')).toBeVisible();
@@ -95,6 +95,10 @@ test('tiles', async ({ page }) => {
   await pressButton(page, 'Continue');
   await tapTiles(page, content.sentences[2].acceptedOrders[0].slice(0, 3));
   await captureScreen(page, 'lesson-tiles-building');
+
+  await pressButton(page, 'Close');
+  await expect(getButton(page, /^Continue lesson/)).toBeVisible();
+  await captureScreen(page, 'lesson-tiles-home');
 });
 
 test('describe', async ({ page }) => {
@@ -136,7 +140,7 @@ test('conversation', { tag: '@model-switch' }, async ({ page, setModel }) => {
 test('finish', async ({ page }) => {
   const learner = await createLearner({ streak: { current: 4, lastActiveDaysAgo: 1 } });
   await playConversation(page, await openLessonAtStep(page, learner, 5));
-  await expect(page.getByText('5 day streak')).toBeVisible();
+  await expect(page.getByText('5 day streak').first()).toBeVisible();
   await captureScreen(page, 'lesson-finish');
 
   await getButton(page, 'Save all and practise').scrollIntoViewIfNeeded();
@@ -149,10 +153,10 @@ test('history and review', async ({ page }) => {
   const { title } = await createLessonAtStep(learner, 6);
   await createLessonAtStep(learner, 3, 'kitten-with-yarn.jpg');
   await openApp(page, { learner, path: '/lessons' });
-  await expect(page.getByText(title)).toBeVisible();
+  await expect(getLessonRow(page, title)).toBeVisible();
   await captureScreen(page, 'lesson-history');
 
-  await page.getByText(title).click();
+  await getLessonRow(page, title).click();
   for (const name of ['Overview', 'Exercises', 'Speaking']) {
     await page.getByRole('tab', { name }).click();
     await captureScreen(page, `lesson-review-${name.toLowerCase()}`);

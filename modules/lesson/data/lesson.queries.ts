@@ -44,6 +44,7 @@ export function getLessonQuery(id: string) {
     },
     refetchInterval: ({ state }) =>
       state.data?.status === 'generating' && !state.error ? POLL_INTERVAL_MS : false,
+    refetchOnReconnect: 'always',
     meta: { persistLimit: CACHED_LESSON_COUNT },
   });
 }
@@ -65,10 +66,14 @@ export function refreshLesson(id: string): Promise<void> {
   return queryClient.invalidateQueries(getLessonQuery(id));
 }
 
+export function refreshLessonList(): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: LESSON_LIST_KEY });
+}
+
 /** A new status changes the lesson list, and can use or refund the quota or extend the streak. */
 function propagateStatusChange({ id, status }: LessonDetail): void {
   if (queryClient.getQueryData<LessonDetail>(['lesson', id])?.status === status) return;
-  void queryClient.invalidateQueries({ queryKey: LESSON_LIST_KEY });
+  void refreshLessonList();
   void refreshMe();
   if (status === 'completed') void removeLessonStorage(id);
 }

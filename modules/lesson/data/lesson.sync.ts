@@ -7,7 +7,7 @@ import { defineSyncOperation } from '@/lib/sync/syncOperation';
 import {
   cacheLesson,
   getLessonQuery,
-  LESSON_LIST_KEY,
+  refreshLessonList,
   unconfirmedSubjects,
 } from './lesson.queries';
 import { removeLessonStorage } from './lessonStorage';
@@ -49,6 +49,8 @@ export const lessonCancellation = defineSyncOperation<{ id: string }>({
           ? "Lesson cancelled. It didn't count."
           : "Your lesson was already ready. It's waiting on Home.",
     });
+    // The queued entry hides the lesson until the list no longer has it.
+    await refreshLessonList();
   },
   // The only refusal is 404: the lesson was never created, which is what the learner asked for.
   onRejected: () => undefined,
@@ -66,6 +68,6 @@ export const lessonDeletion = defineSyncOperation<{ id: string }>({
 
 async function evictLesson(id: string): Promise<void> {
   await removeLessonStorage(id);
-  await queryClient.invalidateQueries({ queryKey: LESSON_LIST_KEY });
+  await refreshLessonList();
   queryClient.removeQueries(getLessonQuery(id));
 }

@@ -3,13 +3,13 @@ import { findExampleForms, type WordSource } from '@/modules/vocabulary/logic/wo
 
 import { fillGap } from './grading';
 
-export type MarkedObject = PhotoObject & { position: Position };
+type MarkedObject = PhotoObject & { position: Position };
 
 export function getWordSource({ id, photo, objects }: LessonDetail): WordSource {
   return { lessonId: id, photo, objects };
 }
 
-export function listMarkedObjects(objects: readonly PhotoObject[]): MarkedObject[] {
+function listMarkedObjects(objects: readonly PhotoObject[]): MarkedObject[] {
   return objects.filter((object): object is MarkedObject => object.position !== null);
 }
 
@@ -21,6 +21,13 @@ export function findMentionedObjects(
   return listMarkedObjects(objects).filter(
     (object) => findExampleForms({ ...object, example: text }).length > 0,
   );
+}
+
+/** Returns the position that a cropped photo keeps in view for `text`: at most one object's. */
+export function findPhotoFocus(objects: readonly PhotoObject[], text: string): Position[] {
+  return findMentionedObjects(objects, text)
+    .slice(0, 1)
+    .map(({ position }) => position);
 }
 
 /** Returns every Spanish text of `lesson` in which the learner can tap a word. */

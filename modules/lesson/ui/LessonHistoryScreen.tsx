@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/Button';
@@ -56,7 +55,7 @@ export function LessonHistoryScreen(): ReactElement {
 
   return (
     <Screen header={header} isScrollable={false} contentStyle={styles.content}>
-      <FlashList
+      <FlatList
         data={lessons}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <HistoryRow lesson={item} />}

@@ -19,9 +19,10 @@ import { useDraft } from '../data/useDraft';
 import { CorrectionCards } from './CorrectionCards';
 import { DictationField } from './DictationField';
 import { ExerciseScreen } from './ExerciseScreen';
+import { SuggestedWords } from './SuggestedWords';
 
-const WRITING_PHOTO_HEIGHT = 280;
-const RESULT_PHOTO_HEIGHT = 150;
+const WRITING_PHOTO_HEIGHT = 250;
+const RESULT_PHOTO_HEIGHT = 170;
 
 interface DescribePhotoProps {
   target: CorrectionTarget;
@@ -124,6 +125,7 @@ function DescriptionForm({
         </View>
         <SpeakButton text={prompt.text} variant="tinted" />
       </View>
+      <SuggestedWords source={source} text={draft.text} />
     </ExerciseScreen>
   );
 }

@@ -10,7 +10,9 @@ import { appendText, expandStarter, MAX_LEARNER_TEXT_LENGTH } from '../logic/lea
 import { MicrophoneButton } from './MicrophoneButton';
 import { RecordingStatus } from './RecordingStatus';
 
-const MAX_INPUT_HEIGHT = 132;
+const INPUT_PADDING = 26;
+const LINE_HEIGHT = 24;
+const MAX_LINE_COUNT = 4;
 
 interface DictationFieldProps {
   label: string;
@@ -74,16 +76,22 @@ export function DictationField({
               if (!isLocked && !dictation.isRecording) onChangeText(text);
             }}
             multiline
+            numberOfLines={value === '' ? minLineCount : undefined}
             maxLength={MAX_LEARNER_TEXT_LENGTH}
             autoComplete="off"
             autoCorrect={false}
             spellCheck={false}
             accessibilityLanguage="es"
             trailing={trailing}
-            style={{ minHeight: 26 + 24 * minLineCount, maxHeight: MAX_INPUT_HEIGHT }}
+            style={{
+              minHeight: INPUT_PADDING + LINE_HEIGHT * minLineCount,
+              maxHeight: INPUT_PADDING + LINE_HEIGHT * MAX_LINE_COUNT,
+            }}
           />
         </View>
-        {dictation.isAvailable && <MicrophoneButton dictation={dictation} isDisabled={isLocked} />}
+        {dictation.isAvailable && (
+          <MicrophoneButton dictation={dictation} isPrimary={value === ''} isDisabled={isLocked} />
+        )}
       </View>
     </View>
   );

@@ -13,15 +13,29 @@ const HOLD_DELAY_MS = 180;
 /** How far the finger may drift from the button before the hold ends. */
 const HOLD_RETENTION_DISTANCE = 200;
 
+const PALETTES = {
+  primary: { background: 'primary', icon: 'onPrimary' },
+  secondary: { background: 'primaryTint', icon: 'primary' },
+  recording: { background: 'danger', icon: 'surface' },
+} as const;
+
 interface MicrophoneButtonProps {
   dictation: Dictation;
+  /** False while another control, such as Send, is the primary action. */
+  isPrimary: boolean;
   isDisabled: boolean;
 }
 
 /** Records while held. A tap toggles recording, for learners who cannot hold. */
-export function MicrophoneButton({ dictation, isDisabled }: MicrophoneButtonProps): ReactElement {
+export function MicrophoneButton({
+  dictation,
+  isPrimary,
+  isDisabled,
+}: MicrophoneButtonProps): ReactElement {
   const { isRecording, start, stop } = dictation;
-  const backgroundColor = useColors()[isRecording ? 'danger' : 'primary'];
+  const idlePalette = isPrimary ? PALETTES.primary : PALETTES.secondary;
+  const palette = isRecording ? PALETTES.recording : idlePalette;
+  const backgroundColor = useColors()[palette.background];
   const isHeld = useRef(false);
 
   return (
@@ -42,7 +56,7 @@ export function MicrophoneButton({ dictation, isDisabled }: MicrophoneButtonProp
       style={[styles.button, { backgroundColor }, isDisabled && styles.disabled]}
     >
       {isRecording && <Ripple color="danger" />}
-      <Icon name={isRecording ? 'stop' : 'mic'} size={24} color="onPrimary" />
+      <Icon name={isRecording ? 'stop' : 'mic'} size={24} color={palette.icon} />
     </Touchable>
   );
 }

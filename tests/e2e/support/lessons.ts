@@ -8,6 +8,9 @@ import type { LessonDetail, SentenceItem } from '@/lib/api/schema';
 import { openApp } from './app';
 import type { TestLearner } from './learners';
 
+/** The model tasks that write a lesson, as opposed to the one that analyses its photo. */
+export const LESSON_TASK_NAMES = ['GapFillOutput', 'ReadingOutput', 'SpeakingOutput'];
+
 export async function getLesson(learner: TestLearner, id: string): Promise<LessonDetail> {
   return (await learner.api.GET('/lessons/{id}', { params: { path: { id } } })).data;
 }
@@ -69,6 +72,10 @@ export function getButton(page: Page, name: string | RegExp) {
 
 export function pressButton(page: Page, name: string | RegExp) {
   return getButton(page, name).click();
+}
+
+export function getLessonRow(page: Page, title: string) {
+  return page.getByRole('button', { name: `${title}, Today` });
 }
 
 export function getWord(page: Page, word: string) {
@@ -134,4 +141,20 @@ export async function holdMicrophone(page: Page, fieldLabel: string) {
   await getButton(page, 'Hold to speak').hover();
   await page.mouse.down();
   await expect(page.getByLabel(fieldLabel)).toHaveValue(/En la/);
+}
+
+/** Drags the tile named `name` until its centre is at `position` on the tile board. */
+export async function dragTile(page: Page, name: string, position: { x: number; y: number }) {
+  await getButton(page, name).first().hover();
+  const board = await page.getByTestId('tile-board').boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(board.x + position.x, board.y + position.y, { steps: 20 });
+  await page.mouse.up();
+}
+
+/** Goes from Home through Snap & Learn with the sample photo of an espresso. */
+export async function snapPhoto(page: Page) {
+  for (const name of ['Take a photo', 'Open camera', 'cafe espresso', 'Use this photo']) {
+    await pressButton(page, name);
+  }
 }

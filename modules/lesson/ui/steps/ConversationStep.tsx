@@ -10,6 +10,7 @@ import { ExerciseScreen } from '@/modules/tutor/ui/ExerciseScreen';
 import { LearnerMessage } from '@/modules/tutor/ui/LearnerMessage';
 import { MessageComposer } from '@/modules/tutor/ui/MessageComposer';
 import { TypingIndicator } from '@/modules/tutor/ui/TypingIndicator';
+import { useIsKeyboardOpen } from '@/modules/tutor/ui/useIsKeyboardOpen';
 
 import { useSubmitTurn } from '../../data/lesson.mutations';
 import { getLessonStorageName } from '../../data/lessonStorage';
@@ -22,6 +23,7 @@ export function ConversationStep(props: StepProps & { onFinish: () => void }): R
   const { lesson, content, source, header, onFinish } = props;
   const { turns } = lesson;
   const { mutate, variables: sentDraft, isPending, error } = useSubmitTurn(lesson.id);
+  const isKeyboardOpen = useIsKeyboardOpen();
   const isOver = turns.length >= content.turnCount;
   const lastUtterance = turns.at(-1)?.reply ?? content.opener;
   // A request whose response was lost can still have been answered.
@@ -50,16 +52,27 @@ export function ConversationStep(props: StepProps & { onFinish: () => void }): R
 
   return (
     <ExerciseScreen
-      header={header}
+      header={
+        <>
+          {header}
+          {!isKeyboardOpen && (
+            <View style={styles.heading}>
+              {' '}
+              <StepHeading
+                step={CONVERSATION_STEP}
+                title={
+                  isOver ? 'All answered' : `Question ${turns.length + 1} of ${content.turnCount}`
+                }
+                photo={lesson.photo}
+              />
+            </View>
+          )}
+        </>
+      }
       footer={footer}
       scrollKey={`${turns.length} ${isAwaitingReply}`}
       scrollAnchor="end"
     >
-      <StepHeading
-        step={CONVERSATION_STEP}
-        title={isOver ? 'All answered' : `Question ${turns.length + 1} of ${content.turnCount}`}
-        photo={lesson.photo}
-      />
       <View style={styles.messages}>
         <ConversationMessages opener={content.opener} turns={turns} source={source} />
         {isAwaitingReply && (
@@ -104,5 +117,6 @@ function TurnComposer({
 }
 
 const styles = StyleSheet.create({
+  heading: { paddingHorizontal: spacing.screen, paddingTop: spacing.xs, paddingBottom: spacing.md },
   messages: { gap: spacing.md },
 });

@@ -18,13 +18,14 @@ import { openWordSheet } from '@/modules/vocabulary/ui/openWordSheet';
 
 import { getLessonStorageName } from '../../data/lessonStorage';
 import { fillGap, type GapResult, getDefaultGapMode, gradeGapAnswer } from '../../logic/grading';
-import { findMentionedObjects } from '../../logic/lessonWords';
+import { findMentionedObjects, findPhotoFocus } from '../../logic/lessonWords';
 import { AnswerFeedback } from './AnswerFeedback';
 import { GapSentence } from './GapSentence';
 import { StepLabel } from './StepHeading';
 import type { StepProps } from './StepProps';
 import { WordBank } from './WordBank';
 
+const BANK_PHOTO_HEIGHT = 260;
 const modeSchema = z.enum(['bank', 'typing']);
 
 export function GapFillStep(props: StepProps & { item: GapItem }): ReactElement {
@@ -48,7 +49,10 @@ export function GapFillStep(props: StepProps & { item: GapItem }): ReactElement 
     position: object.position,
     label: isChecked ? formatHeadword(object) : undefined,
   }));
-  const focus = findMentionedObjects(lesson.objects, sentence).map(({ position }) => position);
+  const focus = findPhotoFocus(
+    lesson.objects,
+    markers.length > 0 ? result.acceptedAnswer : sentence,
+  );
 
   function checkAnswer(): void {
     if (canCheck) submitAnswer(isCorrect ? result.acceptedAnswer : draft);
@@ -86,6 +90,7 @@ export function GapFillStep(props: StepProps & { item: GapItem }): ReactElement 
       header={header}
       footer={footer}
       photoProps={{ photo: lesson.photo, markers, focus }}
+      maxPhotoHeight={mode === 'bank' ? BANK_PHOTO_HEIGHT : undefined}
       scrollKey={itemIndex}
       scrollAnchor={isChecked ? 'end' : 'start'}
     >
@@ -135,5 +140,5 @@ function explainGapResult({ grade, acceptedAnswer }: GapResult): string {
 
 const styles = StyleSheet.create({
   prompt: { gap: spacing.sm },
-  modeSwitch: { alignItems: 'flex-start', marginTop: -spacing.sm },
+  modeSwitch: { alignItems: 'center', marginTop: -spacing.sm },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { useColors } from '@/components/themedStyles';
+import { createThemedStyles } from '@/components/themedStyles';
 import { fonts } from '@/constants/theme';
 import type { GapItem } from '@/lib/api/schema';
 import type { WordSource } from '@/modules/vocabulary/logic/wordSource';
@@ -10,7 +10,7 @@ import { SpanishText } from '@/modules/vocabulary/ui/SpanishText';
 
 import { fillGap } from '../../logic/grading';
 
-const BLANK = '_______';
+const BLANK = '_________';
 
 interface GapSentenceProps {
   item: GapItem;
@@ -21,7 +21,7 @@ interface GapSentenceProps {
 }
 
 export function GapSentence({ item, draft, solution, source }: GapSentenceProps): ReactElement {
-  const colors = useColors();
+  const styles = useStyles();
   // An unanswered sentence must not reach the Word sheet, where it would give the answer away.
   const sentence = solution === null ? '' : fillGap(item, solution);
   const partProps = { isInline: true, sentence, source };
@@ -30,26 +30,18 @@ export function GapSentence({ item, draft, solution, source }: GapSentenceProps)
     <AppText variant="exercise" isSpanish>
       <SpanishText {...partProps} text={item.before} />
       {solution === null ? (
-        <Text
-          style={{
-            color: draft ? colors.info : colors.primary,
-            textDecorationLine: draft ? 'underline' : 'none',
-          }}
-        >
-          {draft || BLANK}
-        </Text>
+        <Text style={draft ? styles.draft : styles.blank}>{draft || BLANK}</Text>
       ) : (
-        <SpanishText
-          {...partProps}
-          text={solution}
-          style={{
-            fontFamily: fonts.heavy,
-            color: colors.primary,
-            textDecorationLine: 'underline',
-          }}
-        />
+        <SpanishText {...partProps} text={solution} style={styles.solution} />
       )}
       <SpanishText {...partProps} text={item.after} />
     </AppText>
   );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  // The negative spacing joins the underscores into one line.
+  blank: { color: colors.primary, letterSpacing: -2 },
+  draft: { color: colors.info, textDecorationLine: 'underline' },
+  solution: { fontFamily: fonts.heavy, color: colors.primary, textDecorationLine: 'underline' },
+}));

@@ -11,7 +11,7 @@ import { openWordSheet } from '@/modules/vocabulary/ui/openWordSheet';
 import { SpanishText } from '@/modules/vocabulary/ui/SpanishText';
 
 import { isAcceptedOrder, joinTiles } from '../../logic/grading';
-import { findMentionedObjects } from '../../logic/lessonWords';
+import { findPhotoFocus } from '../../logic/lessonWords';
 import { GrammarTipCard } from '../GrammarTipCard';
 import { AnswerFeedback } from './AnswerFeedback';
 import { StepLabel } from './StepHeading';
@@ -30,7 +30,7 @@ export function SentenceStep(props: StepProps & { item: SentenceItem }): ReactEl
   const isChecked = answers.length > itemIndex;
   const isCorrect = isAcceptedOrder(item, answer);
   const outcome = isCorrect ? 'correct' : 'incorrect';
-  const focus = findMentionedObjects(lesson.objects, item.sentence).map(({ position }) => position);
+  const focus = findPhotoFocus(lesson.objects, item.sentence);
 
   const footer = isChecked ? (
     <AnswerFeedback

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Touchable } from '@/components/Touchable';
-import { spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 
 import { TileFace, type TileState } from './TileFace';
 
@@ -36,7 +36,7 @@ export function WordBank({
           onPress={() => onPress(option)}
           style={styles.option}
         >
-          <TileFace word={option} state={getState(option)} />
+          <TileFace word={option} state={getState(option)} style={styles.face} />
         </Touchable>
       ))}
     </View>
@@ -45,5 +45,6 @@ export function WordBank({
 
 const styles = StyleSheet.create({
   bank: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  option: { maxWidth: '100%' },
+  option: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+  face: { minHeight: sizes.button },
 });
