@@ -18,12 +18,12 @@ const endUtterance = (outcome: SpeechOutcome) => act(async () => resolveUtteranc
 const pressControl = (label: string) => fireEvent.press(screen.getByLabelText(label));
 const getSpokenTexts = () => mockSpeech.speak.mock.calls.map(([text]) => text);
 
-beforeEach(() => {
+beforeEach(async () => {
   mockSpeech.stop.mockReset();
   mockSpeech.speak.mockReset();
   mockSpeech.speak.mockImplementation(() => new Promise((resolve) => (resolveUtterance = resolve)));
   renderWithProviders(<StoryPlayer topic={buildTopic()} story={buildStory()} />);
-  pressControl('Play story');
+  fireEvent.press(await screen.findByLabelText('Play story'));
 });
 
 it('highlights and speaks the next sentence when one finishes', async () => {
