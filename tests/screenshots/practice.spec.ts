@@ -1,6 +1,9 @@
+import accounts from '@/dev/accounts.json';
+
 import { goOffline, openApp } from '../e2e/support/app';
+import { API_URL } from '../e2e/support/environment';
 import { expect, test } from '../e2e/support/fixtures';
-import { createLearner } from '../e2e/support/learners';
+import { createLearner, signInSeededLearner } from '../e2e/support/learners';
 import {
   buildNoun,
   gradeFlashcard,
@@ -46,11 +49,25 @@ test('picker', async ({ page }) => {
   await page.goto('/practice/session?mode=typing');
   await captureWhenShown(page, 'See Premium', 'locked');
 
-  await openWithWords(page, '/practice?filter=mastered', { plainWords: PLAIN_WORDS });
+  const learner = await signInSeededLearner(accounts.premium);
+  await openApp(page, { learner, path: '/practice' });
+  await captureWhenShown(page, 'Coming up', 'picker-premium');
+  await page.goto('/practice?filter=mastered');
   await captureWhenShown(page, 'Coming up', 'picker-filtered');
 
   await openWithWords(page, '/practice', {});
   await captureWhenShown(page, 'Add a word', 'picker-empty');
+});
+
+test('words that have not loaded', async ({ page }) => {
+  const learner = await createLearner();
+  await page.route(`${API_URL}/words*`, () => undefined);
+  await openApp(page, { learner, path: '/practice' });
+  await captureWhenShown(page, 'Practice', 'picker-loading');
+
+  await goOffline(page);
+  await page.reload();
+  await captureWhenShown(page, 'Try again', 'picker-offline');
 });
 
 test('flashcards and results', async ({ page }) => {
@@ -102,7 +119,7 @@ test('listening', async ({ page }) => {
   await pressButton(page, 'Continue');
   await captureWhenShown(page, 'Type what you hear', 'dictation');
   await submitTypedAnswer(page, 'helectrodoméztico');
-  await captureWhenShown(page, 'Sounds the same', 'dictation-homophone');
+  await captureWhenShown(page, 'Same sound', 'dictation-homophone');
   await pressButton(page, 'Continue');
   await goOffline(page);
   await pressButton(page, "Can't listen now");

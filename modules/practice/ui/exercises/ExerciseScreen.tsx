@@ -38,9 +38,11 @@ export function ExerciseScreen({
 }: PropsWithChildren<ExerciseScreenProps>): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   useEffect(() => {
-    if (!scrollsToEnd) return;
     // The next frame has the layout that includes the panel.
-    const frameId = requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
+    const frameId = requestAnimationFrame(() => {
+      if (scrollsToEnd) scrollRef.current?.scrollToEnd();
+      else scrollRef.current?.scrollTo({ y: 0 });
+    });
     return () => cancelAnimationFrame(frameId);
   }, [scrollsToEnd]);
 

@@ -2,11 +2,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { formatHeadword, type SavedWord } from '@/modules/vocabulary/logic/savedWord';
+import { Badge } from '@/components/Badge';
+import {
+  formatGrammar,
+  formatHeadword,
+  type SavedWord,
+} from '@/modules/vocabulary/logic/savedWord';
 import { ExampleSentence } from '@/modules/vocabulary/ui/ExampleSentence';
 import { Headword } from '@/modules/vocabulary/ui/Headword';
 import { SpanishText } from '@/modules/vocabulary/ui/SpanishText';
 
+import { chooseTitleVariant } from './Prompt';
 import { SpeakButtons } from './SpeakButtons';
 import { WordBackdrop } from './WordBackdrop';
 import { WordPhoto } from './WordPhoto';
@@ -32,7 +38,7 @@ export function FlashcardBack({ word }: { word: SavedWord }): ReactElement {
             <SpanishText
               text={headword}
               source={source}
-              variant="display"
+              variant={chooseTitleVariant(headword, true)}
               color="onHero"
               isCentered
             />
@@ -40,6 +46,7 @@ export function FlashcardBack({ word }: { word: SavedWord }): ReactElement {
               {word.translation}
             </AppText>
           </View>
+          <Badge label={formatGrammar(word)} tone="hero" />
         </WordBackdrop>
       )}
       <SpeakButtons text={headword} />

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import * as z from 'zod/mini';
 
 import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
 import { TextButton } from '@/components/TextButton';
 import { createThemedStyles } from '@/components/themedStyles';
 import { Touchable } from '@/components/Touchable';
@@ -45,6 +46,7 @@ export function FlashcardFront({ word, onFlip }: FlashcardFrontProps): ReactElem
         ) : (
           <WordBackdrop photo={word.photo} style={styles.picture}>
             <Prompt {...promptProps} isCentered isOnHero />
+            <Badge label={word.partOfSpeech} tone="hero" />
           </WordBackdrop>
         )}
         {example ? (

@@ -93,12 +93,13 @@ export function MatchingTile({
 }
 
 const styles = StyleSheet.create({
-  cell: { flexGrow: 1 },
+  cell: { flex: 1 },
   tile: {
     flexGrow: 1,
-    minHeight: sizes.button + spacing.sm,
+    minHeight: sizes.button,
     justifyContent: 'center',
-    padding: spacing.sm,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
     borderRadius: radii.button,
     borderWidth: 2,
     borderBottomWidth: sizes.buttonEdge,

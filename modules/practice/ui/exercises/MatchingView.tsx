@@ -17,7 +17,7 @@ import { Prompt } from './Prompt';
 
 const MISMATCH_DISPLAY_MS = 700;
 /** Leaves room for the heading and the feedback panel. */
-const TILE_HEIGHT_FRACTION = 0.115;
+const ROW_HEIGHT_FRACTION = 0.105;
 
 type Side = 'spanish' | 'meaning';
 /** Holds both sides only while a mismatch is shown. */
@@ -33,7 +33,7 @@ export function MatchingView({
   });
   const [selection, setSelection] = useState<Selection>({});
   const isMismatch = selection.spanish !== undefined && selection.meaning !== undefined;
-  const tileHeight = useWindowDimensions().height * TILE_HEIGHT_FRACTION;
+  const rowHeight = useWindowDimensions().height * ROW_HEIGHT_FRACTION;
   const isComplete = isBoardComplete(board);
 
   useEffect(() => {
@@ -68,29 +68,20 @@ export function MatchingView({
     return isMismatch ? 'mismatched' : 'selected';
   }
 
-  function renderColumn(side: Side, tiles: readonly WordOption[]): ReactElement {
-    const isSpanish = side === 'spanish';
+  function renderTile(side: Side, tile: WordOption): ReactElement {
+    const state = getTileState(side, tile);
     return (
-      <View
-        role="group"
-        aria-label={isSpanish ? 'Spanish words' : 'Meanings'}
-        style={styles.column}
-      >
-        {tiles.map((tile, index) => (
-          <MatchingTile
-            key={index}
-            label={isSpanish ? formatHeadword(tile) : tile.translation}
-            state={getTileState(side, tile)}
-            isSpanish={isSpanish}
-            isDisabled={getTileState(side, tile) === 'matched' && !isComplete}
-            onPress={() =>
-              isComplete
-                ? openWordSheet({ sense: tile, source: { photo: tile.photo } })
-                : selectTile(side, tile)
-            }
-          />
-        ))}
-      </View>
+      <MatchingTile
+        label={side === 'spanish' ? formatHeadword(tile) : tile.translation}
+        state={state}
+        isSpanish={side === 'spanish'}
+        isDisabled={state === 'matched' && !isComplete}
+        onPress={() =>
+          isComplete
+            ? openWordSheet({ sense: tile, source: { photo: tile.photo } })
+            : selectTile(side, tile)
+        }
+      />
     );
   }
 
@@ -108,15 +99,22 @@ export function MatchingView({
   return (
     <ExerciseScreen session={controller.session} footer={footer}>
       <Prompt instruction={`Matching${boardLabel}`} text="Tap the pairs" />
-      <View style={[styles.board, { minHeight: tileHeight * board.meaningTiles.length }]}>
-        {renderColumn('spanish', exercise.spanishTiles)}
-        {renderColumn('meaning', board.meaningTiles)}
+      <View style={styles.board}>
+        {exercise.spanishTiles.map((spanishTile, index) => {
+          const meaningTile = board.meaningTiles[index];
+          return (
+            <View key={spanishTile.id} style={[styles.row, { minHeight: rowHeight }]}>
+              {renderTile('spanish', spanishTile)}
+              {meaningTile && renderTile('meaning', meaningTile)}
+            </View>
+          );
+        })}
       </View>
     </ExerciseScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  board: { flexDirection: 'row', gap: spacing.md },
-  column: { flex: 1, gap: spacing.md },
+  board: { gap: spacing.md },
+  row: { flexDirection: 'row', gap: spacing.md },
 });

@@ -2,10 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { spacing } from '@/constants/theme';
+import { spacing, type TextVariant } from '@/constants/theme';
 
-/** Longer text is set smaller, so that a long word or meaning fits a 320-point screen. */
-const MAX_TITLE_LENGTH = 22;
+const MAX_TITLE_FONT_SCALE = 1.4;
+
+/** Returns the largest variant in which `text` fits a card on a 320-point screen. */
+export function chooseTitleVariant(text: string, hasWholePanel = false): TextVariant {
+  if (hasWholePanel && text.length <= 12) return 'display';
+  return text.length <= 22 ? 'title' : 'heading';
+}
 
 export interface PromptProps {
   instruction: string;
@@ -34,10 +39,11 @@ export function Prompt({
       </AppText>
       <AppText
         role="heading"
-        variant={text.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+        variant={chooseTitleVariant(text, isCentered && isOnHero)}
         color={isOnHero ? 'onHero' : 'text'}
         isCentered={isCentered}
         isSpanish={isSpanish}
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
       >
         {text}
       </AppText>

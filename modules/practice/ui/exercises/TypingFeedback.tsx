@@ -32,7 +32,7 @@ const HEADINGS: Record<TypedVerdict['kind'], { outcome: Outcome; title: string }
 
 const SPELLING_LABELS: Partial<Record<TypedVerdict['kind'], string>> = {
   missingAccent: 'Mind the accent:',
-  homophone: "Sounds the same, but it's spelled",
+  homophone: 'Same sound, spelled:',
 };
 
 export function TypingFeedback({

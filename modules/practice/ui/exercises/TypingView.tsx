@@ -82,7 +82,7 @@ export function TypingView({ exercise, controller, savedWords }: TypingViewProps
   );
 
   return (
-    <ExerciseScreen session={controller.session} footer={footer}>
+    <ExerciseScreen session={controller.session} footer={footer} scrollsToEnd={attempts.length > 0}>
       <TypingPrompt
         key={controller.session.exerciseIndex}
         exercise={exercise}

@@ -15,6 +15,8 @@ import { WordThumbnail } from '@/modules/vocabulary/ui/WordThumbnail';
 import type { WordResult } from '../../logic/sessionResults';
 
 const STAGGER_MS = 40;
+/** Longer headwords are set smaller, so that they do not break on a 320-point screen. */
+const MAX_ROW_TITLE_LENGTH = 16;
 
 type Movement = { icon: IconName; color: ColorName; description: string };
 
@@ -44,14 +46,16 @@ export function ResultRow({ result, index }: { result: WordResult; index: number
       >
         <WordThumbnail word={word} size={44} />
         <View style={styles.text}>
-          <AppText variant="row" isSpanish>
+          <AppText variant={headword.length > MAX_ROW_TITLE_LENGTH ? 'label' : 'row'} isSpanish>
             {headword}
           </AppText>
-          <AppText variant="caption" color="textMuted">
-            {outcome === 'unanswered' ? `Skipped · ${dueText}` : dueText}
-          </AppText>
+          <View style={styles.movement}>
+            <Icon name={icon} size={15} color={color} />
+            <AppText variant="caption" color="textMuted" style={styles.text}>
+              {outcome === 'unanswered' ? `Skipped · ${dueText}` : dueText}
+            </AppText>
+          </View>
         </View>
-        <Icon name={icon} size={18} color={color} />
         <BoxMeter box={schedule.box} />
       </Touchable>
     </Animated.View>
@@ -61,4 +65,5 @@ export function ResultRow({ result, index }: { result: WordResult; index: number
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   text: { flex: 1 },
+  movement: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });
