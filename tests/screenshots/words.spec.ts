@@ -4,6 +4,7 @@ import { goOffline, goOnline, openApp } from '../e2e/support/app';
 import { API_URL } from '../e2e/support/environment';
 import { expect, test } from '../e2e/support/fixtures';
 import { createLearner } from '../e2e/support/learners';
+import { getWord, openLessonAtStep } from '../e2e/support/lessons';
 import {
   buildNoun,
   fetchWordsByLemma,
@@ -91,6 +92,12 @@ test('empty list and Word sheet', async ({ page }) => {
   await captureWhenShown(page, 'Save word', 'sheet');
   await pressButton(page, 'Save word');
   await captureWhenShown(page, 'Saved to your words', 'sheet-saved');
+});
+
+test('Word sheet in a lesson', async ({ page }) => {
+  await openLessonAtStep(page, await createLearner({ level: 'A1' }), 2);
+  await getWord(page, 'taza').click();
+  await captureWhenShown(page, 'Save word', 'sheet-lesson');
 });
 
 test('add a word', async ({ page }) => {

@@ -1,6 +1,6 @@
 import { parseISO } from 'date-fns/parseISO';
 import { router } from 'expo-router';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -21,7 +21,7 @@ import { WordsSummary } from './WordsSummary';
 
 const ALL_WORDS: WordCriteria = { filter: 'all', query: '' };
 const FIRST_ROW_COUNT = 8;
-const RENDERED_SCREEN_COUNT = 7;
+const RENDERED_SCREEN_COUNT = 5;
 
 interface WordListProps {
   words: SavedWord[];
@@ -35,8 +35,13 @@ export function WordList({ words, onRefresh }: WordListProps): ReactElement {
   const [isRefreshing, setIsRefreshing] = useState(false);
   const { requestDeletion, confirmationSheet } = useWordDeletion();
 
+  // Deferred, so that rendering new rows never delays a keystroke.
+  const appliedCriteria = useDeferredValue(criteria);
   const counts = useMemo(() => countWords(words, today), [words, today]);
-  const matches = useMemo(() => filterWords(words, criteria, today), [words, criteria, today]);
+  const matches = useMemo(
+    () => filterWords(words, appliedCriteria, today),
+    [words, appliedCriteria, today],
+  );
   const isSearching = criteria.query !== '';
 
   function openPractice(): void {
@@ -86,7 +91,7 @@ export function WordList({ words, onRefresh }: WordListProps): ReactElement {
         ListHeaderComponent={header}
         ListEmptyComponent={
           <View style={styles.empty}>
-            <NoMatchesView criteria={criteria} onChange={setCriteria} />
+            <NoMatchesView criteria={appliedCriteria} onChange={setCriteria} />
           </View>
         }
         refreshing={isRefreshing}
