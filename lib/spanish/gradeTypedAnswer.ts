@@ -4,7 +4,7 @@ import { normalizeText, removeAccents } from './normalize';
 
 export type Grade = 'correct' | 'missing_accent' | 'typo' | 'incorrect';
 
-export type ExpectedAnswer = {
+type ExpectedAnswer = {
   text: string;
   /** The definite article. Set only for a saved noun. */
   article?: string | null;

@@ -1,11 +1,10 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { gradeTypedAnswer, isPassingGrade } from '../gradeTypedAnswer';
 // The grades in this file are model-labelled.
 import typedAnswers from './typed-answers.json';
 
 const word = fc.stringMatching(/^[a-záéíóúüñ]{2,14}$/);
-const propertyOptions = { seed: 1 };
 
 it.each(typedAnswers)(
   'grades "$typedAnswer" for "$expected.text" as $grade',
@@ -23,7 +22,6 @@ it('ignores case and Unicode composition for any word', () => {
     fc.property(word, (text) => {
       expect(gradeTypedAnswer(text.toUpperCase().normalize('NFD'), { text })).toBe('correct');
     }),
-    propertyOptions,
   );
 });
 
@@ -33,7 +31,6 @@ it('grades one deleted letter as a typo at any index', () => {
       const index = number % text.length;
       expect(gradeTypedAnswer(text.slice(0, index) + text.slice(index + 1), { text })).toBe('typo');
     }),
-    propertyOptions,
   );
 });
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { extractWordForms, findSentenceAt, tokenize } from '../tokenize';
 
@@ -19,7 +19,6 @@ describe('tokenize', () => {
         expect(tokens.map((token) => token.text).join('')).toBe(text);
         expect(tokens.every((token) => text.startsWith(token.text, token.offset))).toBe(true);
       }),
-      { seed: 1 },
     );
   });
 });

@@ -1,4 +1,5 @@
-import { differenceInCalendarDays, endOfDay } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { endOfDay } from 'date-fns/endOfDay';
 
 import type { Box, WordSchedule } from './savedWord';
 
@@ -21,15 +22,10 @@ export function isTricky(schedule: WordSchedule): boolean {
   return schedule.lapseCount >= TRICKY_LAPSE_COUNT && !isMastered(schedule);
 }
 
-/** Returns the number of local calendar days until `dueAt`, or 0 if the word is due. */
-export function countDaysUntilDue({ dueAt }: Pick<WordSchedule, 'dueAt'>, now: Date): number {
-  return Math.max(0, differenceInCalendarDays(dueAt, now));
-}
-
 /** Returns "Due", "Tomorrow" or "In N days". */
-export function formatDueDate(schedule: Pick<WordSchedule, 'dueAt'>, now: Date): string {
-  const dayCount = countDaysUntilDue(schedule, now);
-  if (dayCount === 0) return 'Due';
+export function formatDueDate({ dueAt }: Pick<WordSchedule, 'dueAt'>, now: Date): string {
+  const dayCount = differenceInCalendarDays(dueAt, now);
+  if (dayCount <= 0) return 'Due';
   return dayCount === 1 ? 'Tomorrow' : `In ${dayCount} days`;
 }
 

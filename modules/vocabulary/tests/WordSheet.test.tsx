@@ -5,6 +5,7 @@ import { buildSavedWord } from '@/tests/factories/savedWord';
 import { renderWithProviders } from '@/tests/utils/renderWithProviders';
 
 import { getSavedWords } from '../data/useSavedWords';
+import { voicesQuery } from '../data/useVoices';
 import { wordsQuery } from '../data/words.queries';
 import { SpanishText } from '../ui/SpanishText';
 import { WordSheetHost } from '../ui/WordSheetHost';
@@ -14,6 +15,7 @@ const cup = buildSavedWord({ position: { x: 0.2, y: 0.4 } });
 
 function renderText(props = {}) {
   queryClient.setQueryData(wordsQuery.queryKey, []);
+  queryClient.setQueryData(voicesQuery.queryKey, { isServerAudioAvailable: false, voices: [] });
   const deviceSpeech = { speak: jest.fn(async () => 'finished'), stop: jest.fn() };
   renderWithProviders(
     <>

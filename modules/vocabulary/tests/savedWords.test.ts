@@ -59,6 +59,8 @@ async function writeAndSync(write) {
   await act(async () => {
     await write();
     await flushSyncQueue();
+    // TanStack Query notifies its observers in a later task.
+    await new Promise((resolve) => setTimeout(resolve));
   });
 }
 
@@ -119,12 +121,13 @@ it('keeps a change that is confirmed while an older list is loading', async () =
   const { result } = await renderWords();
   let sendOlderList;
   jest.mocked(fetch).mockReturnValueOnce(new Promise((resolve) => (sendOlderList = resolve)));
-  const refetching = result.current.refetch();
+  void result.current.refetch();
 
   await writeAndSync(() => updateWordSchedule(word.id, SCHEDULE));
-  sendOlderList(createResponse({ items: [word], nextCursor: null }));
+  sendOlderList(createResponse({ items: [word, ...buildWords(1)], nextCursor: null }));
 
-  expect((await act(() => refetching)).data[0].box).toBe(2);
+  await waitFor(() => expect(result.current.words).toHaveLength(2));
+  expect(result.current.words.find(({ id }) => id === word.id).box).toBe(2);
 });
 
 it('shows a word that is saved offline', async () => {

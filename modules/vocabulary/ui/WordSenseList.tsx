@@ -15,23 +15,17 @@ import { SpeakButton } from './SpeakButton';
 interface WordSenseListProps {
   senses: readonly SourceWord[];
   source?: WordSource;
-  selectedLemma?: string | null;
 }
 
 /** A card of words, each with audio and Save. A tap on a word opens the Word sheet. */
-export function WordSenseList({ senses, source, selectedLemma }: WordSenseListProps): ReactElement {
+export function WordSenseList({ senses, source }: WordSenseListProps): ReactElement {
   return (
     <ListCard>
       {senses.map((sense) => (
         <View key={`${sense.lemma} ${formatGrammar(sense)}`} style={styles.row}>
           <SpeakButton text={formatHeadword(sense)} size="small" variant="tinted" />
           <Touchable onPress={() => openWordSheet({ sense, source })} style={styles.word}>
-            <AppText
-              variant="row"
-              color={sense.lemma === selectedLemma ? 'primary' : 'text'}
-              isSpanish
-              style={styles.text}
-            >
+            <AppText variant="row" isSpanish style={styles.text}>
               {formatHeadword(sense)}
             </AppText>
             <AppText color="textMuted" style={styles.text}>
