@@ -47,7 +47,7 @@ async def _save_sample_word(
 
 
 async def _seed_photo(
-    session: AsyncSession, model: ModelClient, user: User, sample: SamplePhoto
+    context: AppContext, session: AsyncSession, model: ModelClient, user: User, sample: SamplePhoto
 ) -> None:
     taken_at = get_current_time() - timedelta(days=sample.days_ago)
     language = user.effective_profile.native_language
@@ -55,7 +55,7 @@ async def _seed_photo(
     image = await normalize_image_in_thread((PHOTO_DIRECTORY / f"{sample.scene}.jpg").read_bytes())
     photo = await store_photo(
         session,
-        model.settings.media_directory,
+        context.settings.media_directory,
         image,
         kind=PhotoKind.SNAP,
         analysis=analysis,
@@ -95,7 +95,7 @@ async def _seed_learner(context: AppContext, user: User, name: str) -> None:
     http_client = httpx.AsyncClient(transport=httpx.ASGITransport(FakeModel().application))
     async with http_client, context.session_factory() as session:
         for photo in sample.photos:
-            await _seed_photo(session, ModelClient(settings, http_client), user, photo)
+            await _seed_photo(context, session, ModelClient(settings, http_client), user, photo)
         for word in sample.words_without_photo:
             await _seed_word_without_photo(session, user, word)
         await session.commit()

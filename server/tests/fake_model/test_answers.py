@@ -95,6 +95,13 @@ async def test_lesson_is_valid_and_differs_in_each_band(generate, title):
         assert len({output.model_dump_json() for output in outputs}) == 3
 
 
+@pytest.mark.parametrize("level", ["A1", "B1", "C1"])
+async def test_describe_task_names_an_object_of_the_photo(generate, level):
+    speaking = await generate(SPEAKING_TASK, level=level)
+
+    assert "la taza" in speaking.describe.text
+
+
 def test_readings_have_60_to_200_words_and_lengthen_with_the_band():
     for title, lesson_set in load_lesson_sets().items():
         a, b, c = (len(lesson.reading.text.split()) for lesson in lesson_set.lessons.values())

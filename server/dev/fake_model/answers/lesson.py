@@ -13,6 +13,7 @@ from ojeada.lessons.tasks import (
     SentenceOutput,
     SpeakingOutput,
 )
+from ojeada.tutor.tasks import UtteranceOutput
 
 _TIPS = {row["id"]: row for row in read_table("tips.txt")}
 
@@ -40,6 +41,16 @@ def _build_sentence(sample: SampleSentence) -> SentenceOutput:
     )
 
 
+def _build_describe_task(document: LessonInput) -> UtteranceOutput:
+    template = SCRIPT.bands[get_band(document.learner.level)].describe
+    noun = document.scene.objects[0]
+    return UtteranceOutput(
+        text=template.text.format(noun=noun),
+        translation=template.translation.format(noun=noun),
+        starters=template.starters,
+    )
+
+
 def write_gap_fill(document: LessonInput) -> GapFillOutput:
     gaps = select_lesson(document.scene, document.learner.level).gaps
     language = document.learner.native_language
@@ -54,6 +65,6 @@ def write_speaking(document: LessonInput) -> SpeakingOutput:
     lesson = select_lesson(document.scene, document.learner.level)
     return SpeakingOutput(
         sentences=[_build_sentence(sample) for sample in lesson.sentences],
-        describe=SCRIPT.bands[get_band(document.learner.level)].describe.to_output(),
+        describe=_build_describe_task(document),
         opener=lesson.questions[0].to_output(),
     )
