@@ -1,4 +1,8 @@
-"""Answering a chat message. A message counts against the quota only if it gets a reply."""
+"""Answering a chat message.
+
+The quota is checked before the model call, and used in the transaction that stores the reply.
+A message with no reply therefore never counts, even if its worker is killed.
+"""
 
 from uuid import UUID, uuid4
 
@@ -9,10 +13,9 @@ from ojeada.accounts.service import lock_user
 from ojeada.clock import get_current_time
 from ojeada.errors import NotFoundError
 from ojeada.llm.client import ModelClient
-from ojeada.llm.errors import ModelError
 from ojeada.quotas.budgets import spend_model_calls
 from ojeada.quotas.models import QuotaKind
-from ojeada.quotas.service import refund_quota, reserve_quota
+from ojeada.quotas.service import check_quota, reserve_quota
 from ojeada.teaching.learner import Scene, build_learner_context
 from ojeada.tutor.models import ChatMessage, ChatRole, ChatThread
 from ojeada.tutor.schemas import ChatExchange, ChatMessageDetail, ChatRequest
@@ -32,8 +35,10 @@ async def answer_message(
     last_photo: Scene | None,
 ) -> ChatExchange:
     """Store `request` with the tutor's reply, once per `request.id`."""
+    await lock_user(session, user.id)
     if exchange := await _find_exchange(session, user, request.id):
         return exchange
+    await check_quota(session, user, QuotaKind.CHAT_MESSAGE, user.local_date)
     thread = await find_thread(session, user, request.thread_id, request.lesson_id)
     document = ChatInput(
         learner=build_learner_context(user),
@@ -42,19 +47,10 @@ async def answer_message(
         history=await _load_history(session, thread) if thread else [],
         text=request.text,
     )
-    await reserve_quota(session, user, QuotaKind.CHAT_MESSAGE, request.id)
     await spend_model_calls(session, user)
-    try:
-        output = await model.generate(CHAT_TASK, document)
-    except ModelError:
-        await lock_user(session, user.id)
-        if exchange := await _find_exchange(session, user, request.id):
-            return exchange
-        await refund_quota(session, user.id, QuotaKind.CHAT_MESSAGE, request.id)
-        await session.commit()
-        raise
-    # A concurrent attempt with the same id may have failed and refunded, or already answered.
+    output = await model.generate(CHAT_TASK, document)
     await reserve_quota(session, user, QuotaKind.CHAT_MESSAGE, request.id)
+    # A concurrent attempt with the same id may have been answered during the call.
     if exchange := await _find_exchange(session, user, request.id):
         return exchange
     return await _store_exchange(session, user, request, output)

@@ -69,6 +69,23 @@ async def test_message_with_no_reply_is_not_counted_or_stored(client, learner, m
     assert (await get_json(client, learner, "/chat"))["messages"] == []
 
 
+async def test_message_of_a_killed_worker_is_not_counted(client, learner, model):
+    gate = model.hold_requests(CHAT)
+    request = asyncio.create_task(send_chat(client, learner))
+    await gate.wait_for_requests()
+
+    request.cancel()
+
+    assert await count_remaining_messages(client, learner) == 10
+
+
+async def test_message_past_the_limit_makes_no_model_call(client, learner, model):
+    for _ in range(11):
+        await send_chat(client, learner)
+
+    assert model.count_requests(CHAT) == 10
+
+
 async def test_retried_message_is_answered_and_counted_once(client, learner, model):
     message_id = str(uuid4())
 
