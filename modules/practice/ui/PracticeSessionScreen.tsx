@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { Stack, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/Button';
@@ -16,6 +16,16 @@ import { parsePracticeParams } from '../logic/practiceParams';
 import { SessionPlayer } from './SessionPlayer';
 
 export function PracticeSessionScreen(): ReactElement {
+  return (
+    <>
+      {/* The iOS back swipe would compete with swiping a flashcard to the right. */}
+      <Stack.Screen options={{ gestureEnabled: false }} />
+      <SessionLoader />
+    </>
+  );
+}
+
+function SessionLoader(): ReactElement {
   const { mode, scope } = parsePracticeParams(useLocalSearchParams());
   const { words, error, refetch } = useSavedWords();
   const [sessionNumber, setSessionNumber] = useState(1);

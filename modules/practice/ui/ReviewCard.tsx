@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
@@ -21,6 +21,7 @@ import { describeReviewDuration } from '../logic/practiceText';
 import { openPractice, openPracticeSession } from './openPractice';
 
 const CARD_HEIGHT = 78;
+const MIN_WIDTH_FOR_ICON = 360;
 
 /** Home's saved and due counts, with a review that starts in one tap. */
 export function ReviewCard(): ReactElement {
@@ -67,6 +68,8 @@ interface SummaryCardProps {
 }
 
 function SummaryCard({ icon = 'albums', title, detail, action }: SummaryCardProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForIcon = width / fontScale >= MIN_WIDTH_FOR_ICON;
   return (
     <Card style={styles.card}>
       <Touchable
@@ -74,7 +77,7 @@ function SummaryCard({ icon = 'albums', title, detail, action }: SummaryCardProp
         onPress={() => router.navigate('/words')}
         style={styles.summary}
       >
-        <IconTile icon={icon} tone="info" />
+        {hasRoomForIcon && <IconTile icon={icon} tone="info" />}
         <View style={styles.text}>
           <AppText variant="row">{title}</AppText>
           <AppText variant="caption" color="textMuted">

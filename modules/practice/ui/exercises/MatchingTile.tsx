@@ -11,14 +11,21 @@ import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
 import { useColors } from '@/components/themedStyles';
 import { Touchable } from '@/components/Touchable';
-import { type ColorName, durations, radii, sizes, spacing } from '@/constants/theme';
+import {
+  type ColorName,
+  durations,
+  radii,
+  sizes,
+  spacing,
+  type TextVariant,
+} from '@/constants/theme';
+
+import { getLongestWordLength } from '../../logic/textLength';
 
 export type TileState = 'idle' | 'selected' | 'matched' | 'mismatched';
 
 const SHAKE_OFFSETS = [-7, 7, -4, 0];
 const MATCHED_SCALE = 0.95;
-/** Longer labels are set smaller, so that they fit half of a 320-point screen. */
-const MAX_ROW_LABEL_LENGTH = 14;
 
 const APPEARANCES: Record<
   TileState,
@@ -75,11 +82,7 @@ export function MatchingTile({
         onPress={onPress}
         style={[styles.tile, { backgroundColor: colors[background], borderColor: colors[border] }]}
       >
-        <AppText
-          variant={label.length > MAX_ROW_LABEL_LENGTH ? 'label' : 'row'}
-          color={text}
-          isCentered
-        >
+        <AppText variant={chooseLabelVariant(label)} color={text} isCentered>
           {label}
         </AppText>
         {icon && (
@@ -90,6 +93,12 @@ export function MatchingTile({
       </Touchable>
     </Animated.View>
   );
+}
+
+/** Returns the largest variant in which `label` fits half of a 320-point screen. */
+function chooseLabelVariant(label: string): TextVariant {
+  if (getLongestWordLength(label) > 14) return 'captionBold';
+  return label.length > 13 ? 'label' : 'row';
 }
 
 const styles = StyleSheet.create({

@@ -4,12 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { spacing, type TextVariant } from '@/constants/theme';
 
+import { getLongestWordLength } from '../../logic/textLength';
+
 const MAX_TITLE_FONT_SCALE = 1.4;
 
 /** Returns the largest variant in which `text` fits a card on a 320-point screen. */
 export function chooseTitleVariant(text: string, hasWholePanel = false): TextVariant {
   if (hasWholePanel && text.length <= 12) return 'display';
-  return text.length <= 22 ? 'title' : 'heading';
+  return text.length <= 22 && getLongestWordLength(text) <= 14 ? 'title' : 'heading';
 }
 
 export interface PromptProps {

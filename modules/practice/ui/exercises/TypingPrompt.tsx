@@ -1,7 +1,8 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
+import { useLayoutSize } from '@/components/useLayoutSize';
 import { durations, spacing } from '@/constants/theme';
 import { formatHeadword } from '@/modules/vocabulary/logic/savedWord';
 import { SpanishText } from '@/modules/vocabulary/ui/SpanishText';
@@ -13,12 +14,11 @@ import { Prompt } from './Prompt';
 import { WordBackdrop } from './WordBackdrop';
 import { WordPhoto } from './WordPhoto';
 
-/** Small enough for the field and its feedback to fit above the keyboard. */
-const THUMBNAIL_SIZE = 104;
 /** The prompt grows into free space up to this height, at the default text size. */
 const MAX_PROMPT_HEIGHT = 360;
-/** With less free space than this, the photo is a thumbnail beside the text. */
-const MIN_WIDE_PHOTO_HEIGHT = 130;
+/** In a lower prompt, as above the keyboard, the photo is beside the text instead of over it. */
+const MIN_STACKED_HEIGHT = 250;
+const MIN_PHOTO_HEIGHT = 96;
 const AUDIO_BUTTON_SIZE = 72;
 
 interface TypingPromptProps {
@@ -46,7 +46,8 @@ export function TypingPrompt({ exercise, isAnswered }: TypingPromptProps): React
 }
 
 function MeaningPrompt({ exercise: { word }, isAnswered }: TypingPromptProps): ReactElement {
-  const [hasWidePhoto, setHasWidePhoto] = useState(false);
+  const [size, measurePrompt] = useLayoutSize();
+  const isStacked = size !== null && size.height >= MIN_STACKED_HEIGHT;
   // The focus stays in the field, so a screen reader would not reach the new prompt by itself.
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(`Type in Spanish: ${word.translation}`);
@@ -55,7 +56,7 @@ function MeaningPrompt({ exercise: { word }, isAnswered }: TypingPromptProps): R
   const isOnHero = word.photo === null;
   const example = isAnswered ? word.example : hideWordInExample(word);
   const text = (
-    <View style={styles.text}>
+    <View style={!isStacked && styles.sideText}>
       <Prompt
         instruction="Type in Spanish"
         text={word.translation}
@@ -77,35 +78,25 @@ function MeaningPrompt({ exercise: { word }, isAnswered }: TypingPromptProps): R
 
   if (isOnHero) {
     return (
-      <WordBackdrop photo={null} style={[styles.row, styles.flexible]}>
+      <WordBackdrop photo={null} style={styles.row}>
         {text}
       </WordBackdrop>
     );
   }
   return (
-    <>
-      <View
-        style={styles.flexible}
-        onLayout={({ nativeEvent }) =>
-          setHasWidePhoto(nativeEvent.layout.height >= MIN_WIDE_PHOTO_HEIGHT)
-        }
-      >
-        {hasWidePhoto && <WordPhoto word={word} style={styles.widePhoto} />}
-      </View>
-      <View style={styles.row}>
-        {!hasWidePhoto && <WordPhoto word={word} style={styles.thumbnail} />}
-        {text}
-      </View>
-    </>
+    <View onLayout={measurePrompt} style={isStacked ? styles.stack : styles.row}>
+      <WordPhoto word={word} style={isStacked ? styles.stackedPhoto : styles.sidePhoto} />
+      {text}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { flexGrow: 1 },
   dictation: { flexGrow: 1, justifyContent: 'space-evenly', gap: spacing.sm },
-  flexible: { flexGrow: 1 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  widePhoto: { ...StyleSheet.absoluteFill, bottom: spacing.md },
-  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE },
-  text: { flex: 1 },
+  row: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  stack: { flexGrow: 1, gap: spacing.md },
+  stackedPhoto: { flexGrow: 1, minHeight: MIN_PHOTO_HEIGHT },
+  sidePhoto: { width: '38%', minHeight: MIN_PHOTO_HEIGHT, alignSelf: 'stretch' },
+  sideText: { flex: 1 },
 });
