@@ -11,7 +11,7 @@ export type DistractorSource = {
   random: RandomSource;
 };
 
-export type DistractorRequest = {
+type DistractorRequest = {
   /** The distractors resemble this word. */
   answer: WordOption;
   /** The words already on screen, `answer` included. No distractor conflicts with any of them. */

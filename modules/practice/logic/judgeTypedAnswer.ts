@@ -11,7 +11,7 @@ export type TypedVerdict =
   | { kind: 'correct' | 'missingAccent' | 'homophone' | 'almost' | 'incorrect' }
   | { kind: 'synonym'; synonym: SavedWord };
 
-export type TypedAttempt = {
+type TypedAttempt = {
   exercise: TypingExercise;
   typedAnswer: string;
   /** True once the learner has had the one retry that a typo allows. */

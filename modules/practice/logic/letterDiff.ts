@@ -6,7 +6,7 @@ import type { WordSense } from '@/modules/vocabulary/logic/savedWord';
 
 export type DiffSegment = { text: string; isChanged: boolean };
 
-export type LetterDiff = {
+type LetterDiff = {
   /** The typed answer. Its changed letters do not belong in the word. */
   typedSegments: DiffSegment[];
   /** The word with its article. Its changed letters were not typed. */

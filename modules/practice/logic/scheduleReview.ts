@@ -3,7 +3,7 @@ import { addDays } from 'date-fns/addDays';
 import type { Box, WordSchedule } from '@/modules/vocabulary/logic/savedWord';
 import { FIRST_BOX } from '@/modules/vocabulary/logic/wordStatus';
 
-export type ReviewSchedule = Pick<WordSchedule, 'box' | 'dueAt'>;
+type ReviewSchedule = Pick<WordSchedule, 'box' | 'dueAt'>;
 
 const NEXT_BOX: Record<Box, Box> = { 1: 2, 2: 3, 3: 4, 4: 5, 5: 5 };
 const INTERVAL_DAYS: Record<Box, number> = { 1: 1, 2: 2, 3: 4, 4: 8, 5: 16 };

@@ -2,7 +2,7 @@ import { type Exercise, listScoredWords } from './exercise';
 import { getCurrentExercise, isRetryRound, type PracticeSession } from './session';
 import { computeScore } from './sessionResults';
 
-export type SessionProgress = {
+type SessionProgress = {
   /** 0 to 1 over both rounds. A miss adds a retry to the total, and never lowers the fraction. */
   fraction: number;
   /** The current word's number within its round; on a matching board, the words answered. */

@@ -7,7 +7,7 @@ import { advanceSession, getCurrentExercise, recordAnswer } from '../logic/sessi
 export const NOW = new Date(2026, 5, 10, 20, 5);
 
 /** Returns a seeded linear congruential generator. */
-export function createRandomSource(seed = 1) {
+function createRandomSource(seed = 1) {
   let state = Math.imul(seed, 0x9e3779b1) >>> 0;
   return () => {
     state = (Math.imul(state, 1664525) + 1013904223) >>> 0;
