@@ -1,0 +1,29 @@
+import { containsPosition, findObjectAt } from '../logic/hitTest';
+
+function createOutline(points: string) {
+  return { polygon: points.split(' ').map((point) => point.split(',').map(Number)) };
+}
+
+const TABLE = createOutline('0,0 1,0 1,1 0,1');
+const BOTTLE = createOutline('0.4,0.2 0.4,0.6 0.6,0.6 0.6,0.2');
+const ARCH = createOutline('0,0 1,0 1,1 0.7,1 0.7,0.3 0.3,0.3 0.3,1 0,1');
+
+it('hits a leg of a concave polygon', () => {
+  expect(containsPosition(ARCH, { x: 0.1, y: 0.8 })).toBe(true);
+});
+
+it('misses the opening of a concave polygon', () => {
+  expect(containsPosition(ARCH, { x: 0.5, y: 0.8 })).toBe(false);
+});
+
+it('selects the smallest of overlapping polygons', () => {
+  expect(findObjectAt([TABLE, BOTTLE], { x: 0.5, y: 0.4 })).toBe(BOTTLE);
+});
+
+it('hits the larger polygon too where another overlaps it', () => {
+  expect(containsPosition(TABLE, { x: 0.5, y: 0.4 })).toBe(true);
+});
+
+it('selects nothing outside every polygon', () => {
+  expect(findObjectAt([BOTTLE], { x: 0.1, y: 0.1 })).toBeUndefined();
+});
