@@ -49,7 +49,8 @@ export function SegmentedControl<Value extends string>({
 const useStyles = createThemedStyles((colors) => ({
   track: { flexDirection: 'row', borderRadius: radii.button, backgroundColor: colors.surfaceMuted },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',

@@ -7,7 +7,7 @@ import { durations, radii, shadows, sizes } from '@/constants/theme';
 import { AppText } from '../AppText';
 import { createThemedStyles } from '../themedStyles';
 import { Touchable } from '../Touchable';
-import { placeLabels, type Point, type Rectangle, type Size } from './photoLayout';
+import { getNearestPoint, placeLabels, type Point, type Rectangle, type Size } from './photoLayout';
 
 const DOT_SIZE = 24;
 const LABEL_HEIGHT = 28;
@@ -31,10 +31,10 @@ interface PhotoMarkersProps {
   photoRectangle: Rectangle;
 }
 
-/** Dots and labels over a photo. They appear one by one. */
+/** Dots over a photo, each joined to its label by a line. They appear one by one. */
 export function PhotoMarkers({ markers, frame, photoRectangle }: PhotoMarkersProps): ReactElement {
   const styles = useStyles();
-  const labels = markers.map((marker) => ({
+  const anchoredMarkers = markers.map((marker) => ({
     ...marker,
     anchor: {
       x: photoRectangle.x + marker.position.x * photoRectangle.width,
@@ -42,49 +42,73 @@ export function PhotoMarkers({ markers, frame, photoRectangle }: PhotoMarkersPro
     },
     size: getLabelSize(marker.label, frame),
   }));
-  const rectangles = placeLabels(labels, frame);
+  const labelRectangles = placeLabels(anchoredMarkers, frame);
+  const layouts = anchoredMarkers.map((marker, index) => ({
+    ...marker,
+    key: `${marker.position.x},${marker.position.y},${index}`,
+    entering: FadeIn.duration(durations.slow).delay(index * STAGGER_MS),
+    rectangle: marker.label === undefined ? undefined : labelRectangles[index],
+  }));
 
   return (
     <>
-      {labels.map(({ position, anchor, label, isSelected, onPress }, index) => {
-        const rectangle = rectangles[index];
-        return (
-          <Animated.View
-            key={`${position.x},${position.y},${index}`}
-            entering={FadeIn.duration(durations.slow).delay(index * STAGGER_MS)}
-            style={styles.layer}
-          >
-            <View style={[styles.halo, { left: anchor.x, top: anchor.y }]}>
-              <View style={styles.dot} />
-            </View>
-            {label !== undefined && rectangle && (
-              <Touchable
-                role={onPress ? 'button' : 'none'}
-                disabled={!onPress}
-                hitSlop={(sizes.touchTarget - LABEL_HEIGHT) / 2}
-                onPress={onPress}
-                style={[
-                  styles.label,
-                  { left: rectangle.x, top: rectangle.y, width: rectangle.width },
-                  isSelected && styles.selectedLabel,
-                ]}
-              >
-                <AppText
-                  variant="captionBold"
-                  color={isSelected ? 'onHero' : 'onPhotoLabel'}
-                  isSpanish
-                  numberOfLines={1}
-                  adjustsFontSizeToFit
-                  allowFontScaling={false}
-                >
-                  {label}
-                </AppText>
-              </Touchable>
-            )}
-          </Animated.View>
-        );
-      })}
+      {layouts.map(({ key, entering, anchor, rectangle }) => (
+        <Animated.View key={key} entering={entering} style={styles.layer}>
+          {rectangle && <LeaderLine from={anchor} to={getNearestPoint(rectangle, anchor)} />}
+          <View style={[styles.halo, { left: anchor.x, top: anchor.y }]}>
+            <View style={styles.dot} />
+          </View>
+        </Animated.View>
+      ))}
+      {layouts.map(
+        ({ key, entering, rectangle, ...marker }) =>
+          rectangle && (
+            <Animated.View
+              key={key}
+              entering={entering}
+              style={[
+                styles.labelFrame,
+                { left: rectangle.x, top: rectangle.y, width: rectangle.width },
+              ]}
+            >
+              <MarkerLabel {...marker} />
+            </Animated.View>
+          ),
+      )}
     </>
+  );
+}
+
+function LeaderLine({ from, to }: { from: Point; to: Point }): ReactElement {
+  const styles = useStyles();
+  const width = Math.hypot(to.x - from.x, to.y - from.y);
+  const rotate = `${Math.atan2(to.y - from.y, to.x - from.x)}rad`;
+  return (
+    <View style={[styles.line, { left: from.x, top: from.y, width, transform: [{ rotate }] }]} />
+  );
+}
+
+function MarkerLabel({ label, isSelected, onPress }: PhotoMarker): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role={onPress ? 'button' : 'none'}
+      disabled={!onPress}
+      hitSlop={(sizes.touchTarget - LABEL_HEIGHT) / 2}
+      onPress={onPress}
+      style={[styles.label, isSelected && styles.selectedLabel]}
+    >
+      <AppText
+        variant="captionBold"
+        color={isSelected ? 'onHero' : 'onPhotoLabel'}
+        isSpanish
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        allowFontScaling={false}
+      >
+        {label}
+      </AppText>
+    </Touchable>
   );
 }
 
@@ -95,7 +119,15 @@ function getLabelSize(label: string | undefined, frame: Size): Size {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  line: {
+    position: 'absolute',
+    height: 2,
+    marginTop: -1,
+    transformOrigin: 'left center',
+    backgroundColor: colors.photoLabel,
+  },
+  labelFrame: { position: 'absolute' },
   halo: {
     position: 'absolute',
     width: DOT_SIZE,
@@ -104,7 +136,6 @@ const useStyles = createThemedStyles((colors) => ({
     padding: 4,
     borderRadius: radii.pill,
     backgroundColor: colors.photoHalo,
-    pointerEvents: 'none',
   },
   dot: {
     flex: 1,
@@ -114,7 +145,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.accent,
   },
   label: {
-    position: 'absolute',
     height: LABEL_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',

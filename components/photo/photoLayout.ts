@@ -115,6 +115,15 @@ function getCandidates(anchor: Point, size: Size, frame: Size): Rectangle[] {
   }));
 }
 
+/** Returns the point on the centre line of the pill-shaped `label` that is nearest to `anchor`. */
+export function getNearestPoint(label: Rectangle, anchor: Point): Point {
+  const radius = label.height / 2;
+  return {
+    x: clamp(anchor.x, label.x + radius, label.x + label.width - radius),
+    y: label.y + radius,
+  };
+}
+
 function getGridLines(length: number): number[] {
   return Array.from({ length: GRID_LINE_COUNT }, (_, index) => (index * length) / GRID_LINE_COUNT);
 }

@@ -1,3 +1,5 @@
+import { PAYWALL_COPY } from '@/modules/billing/logic/paywallCopy';
+
 import { goOffline, goOnline, openApp } from './support/app';
 import { sendChatMessages } from './support/chat';
 import { expect, test } from './support/fixtures';
@@ -31,7 +33,7 @@ test("the day's tenth message leads to the Paywall", async ({ page }) => {
   await sendAnswer(page, 'Hasta mañana');
   await pressButton(page, 'Chat without limits');
 
-  await expect(page.getByRole('heading', { name: 'Keep the conversation going' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: PAYWALL_COPY.chat.title })).toBeVisible();
 });
 
 test('history can be read offline after the app is killed', async ({ page }) => {

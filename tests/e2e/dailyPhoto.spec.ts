@@ -43,6 +43,18 @@ for (const viewport of [
 
     await expect(page.getByText(`You found ${objects.length} of ${objects.length}`)).toBeVisible();
   });
+
+  test(`every object of a landscape photo is found at ${viewport.width} wide`, async ({ page }) => {
+    await page.setViewportSize(viewport);
+    const learner = await createLearner();
+    const { objects } = await showLandscapeDailyPhoto(page, learner);
+    await openDailyPhoto(page, learner);
+
+    await pressButton(page, 'Play Find it');
+    await findEveryObject(page, objects);
+
+    await expect(page.getByText(`You found ${objects.length} of ${objects.length}`)).toBeVisible();
+  });
 }
 
 test('three misses in the list reveal the object', async ({ page }) => {

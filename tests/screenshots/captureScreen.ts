@@ -14,13 +14,23 @@ export async function captureScreen(page: Page, name: string) {
     await page.setViewportSize(viewport);
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(SETTLE_DELAY_MS);
+      await waitUntilPainted(page);
       await page.screenshot({ path: `screenshots/${viewport.width}-${colorScheme}/${name}.png` });
       if (viewport === DEFAULT_VIEWPORT) {
         expect.soft(await findSeriousViolations(page), `axe: ${name}, ${colorScheme}`).toEqual([]);
       }
     }
   }
+}
+
+async function waitUntilPainted(page: Page) {
+  await page.evaluate(
+    () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 2000 })),
+  );
+  await page.waitForTimeout(SETTLE_DELAY_MS);
+  await page.evaluate(() =>
+    Promise.allSettled([...document.images].map((image) => image.decode())),
+  );
 }
 
 async function findSeriousViolations(page: Page) {

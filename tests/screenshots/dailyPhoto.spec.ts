@@ -3,6 +3,7 @@ import {
   findEveryObject,
   getPromptedObject,
   openDailyPhoto,
+  showLandscapeDailyPhoto,
   tapPhoto,
 } from '@/tests/e2e/support/dailyPhoto';
 import { API_URL } from '@/tests/e2e/support/environment';
@@ -56,4 +57,17 @@ test('nothing published', async ({ page }) => {
   await openApp(page, { learner: await createLearner(), path: '/daily-photo' });
   await expect(page.getByRole('heading', { name: 'No photo yet' })).toBeVisible();
   await captureScreen(page, 'daily-empty');
+});
+
+test('landscape photo', async ({ page }) => {
+  const learner = await createLearner();
+  const dailyPhoto = await showLandscapeDailyPhoto(page, learner);
+  await openDailyPhoto(page, learner);
+  await captureScreen(page, 'daily-landscape-empty');
+  for (const { position } of dailyPhoto.objects.slice(0, 3)) {
+    await tapPhoto(page, position);
+    await page.getByRole('dialog').waitFor();
+    await page.keyboard.press('Escape');
+  }
+  await captureScreen(page, 'daily-landscape');
 });

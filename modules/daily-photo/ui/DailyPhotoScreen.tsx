@@ -24,7 +24,7 @@ const STAGES = [
 
 const DESCRIBE_PROMPT = {
   text: '¿Qué ves en la foto?',
-  translation: 'Say what you see, with the words you found.',
+  translation: 'What do you see in the photo?',
   starters: ['En la foto hay…', 'Veo…'],
 };
 

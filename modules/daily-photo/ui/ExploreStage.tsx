@@ -70,6 +70,7 @@ export function ExploreStage({
         <HotspotPhoto
           photo={photo}
           markers={markers}
+          knownObjects={objects.filter(({ lemma }) => exploredLemmas.includes(lemma))}
           outlinedObject={selectedObject}
           onTap={(position) => selectObject(findObjectAt(objects, position))}
         />

@@ -112,6 +112,9 @@ export function FindItRoundView({
       ) : (
         <HotspotPhoto
           photo={photo}
+          knownObjects={objects.filter(({ lemma }) =>
+            game.rounds.some((other) => other.lemma === lemma && isRoundSettled(other)),
+          )}
           markers={isSettled ? [targetMarker] : []}
           outlinedObject={isSettled ? target : undefined}
           missPosition={miss?.position}

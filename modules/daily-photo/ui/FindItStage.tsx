@@ -55,7 +55,7 @@ export function FindItStage(props: FindItStageProps): ReactElement {
       {showsList ? (
         <WordSenseList senses={objects} source={source} />
       ) : (
-        <HotspotPhoto photo={photo} markers={markers} />
+        <HotspotPhoto photo={photo} markers={markers} knownObjects={objects} />
       )}
     </Screen>
   );

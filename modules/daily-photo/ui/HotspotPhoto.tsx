@@ -4,13 +4,15 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import Svg, { Polygon } from 'react-native-svg';
 
+import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import type { Size } from '@/components/photo/photoLayout';
 import { type PhotoMarker, PhotoMarkers } from '@/components/photo/PhotoMarkers';
 import { WholePhoto } from '@/components/photo/WholePhoto';
 import { createThemedStyles, useColors } from '@/components/themedStyles';
-import { durations, radii, shadows } from '@/constants/theme';
+import { durations, radii, shadows, spacing } from '@/constants/theme';
 import type { DailyObject, PhotoReference, Position } from '@/lib/api/schema';
+import { WordSenseList } from '@/modules/vocabulary/ui/WordSenseList';
 
 const MISS_MARK_SIZE = 30;
 
@@ -19,14 +21,37 @@ interface HotspotPhotoProps {
   markers: PhotoMarker[];
   outlinedObject?: DailyObject;
   missPosition?: Position;
+  /** Listed in the space that a landscape photo leaves under it. */
+  knownObjects: DailyObject[];
   /** `position` is in 0-1 photo coordinates. */
   onTap?: (position: Position) => void;
 }
 
 /** The whole photo with one object outlined. One gesture takes the taps for all polygons. */
 export function HotspotPhoto(props: HotspotPhotoProps): ReactElement {
+  const styles = useStyles();
+  const { photo, knownObjects } = props;
+  const wholePhoto = (
+    <WholePhoto photo={photo} renderOverlay={(size) => <Overlay {...props} size={size} />} />
+  );
+  if (photo.width < photo.height) return wholePhoto;
+
   return (
-    <WholePhoto photo={props.photo} renderOverlay={(size) => <Overlay {...props} size={size} />} />
+    <>
+      <View style={[styles.landscapeFrame, { aspectRatio: photo.width / photo.height }]}>
+        {wholePhoto}
+      </View>
+      {knownObjects.length > 0 ? (
+        <WordSenseList senses={knownObjects} source={{ photo, objects: knownObjects }} />
+      ) : (
+        <View style={styles.emptyList}>
+          <Icon name="search" size={28} color="textMuted" />
+          <AppText color="textMuted" isCentered>
+            The words you find collect here.
+          </AppText>
+        </View>
+      )}
+    </>
   );
 }
 
@@ -87,6 +112,18 @@ function Overlay({
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  landscapeFrame: { marginHorizontal: -spacing.md },
+  emptyList: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.lg,
+    borderRadius: radii.card,
+    borderWidth: 2,
+    borderStyle: 'dashed',
+    borderColor: colors.border,
+  },
   missMark: {
     position: 'absolute',
     width: MISS_MARK_SIZE,

@@ -11,7 +11,7 @@ import { radii, sizes, spacing } from '@/constants/theme';
 import { useStreak } from '../data/useStreak';
 import { StreakCard } from './StreakCard';
 
-/** The streak count. Its flame is filled once today is active; a tap shows the week. */
+/** The streak count. It has a tick once today is active; a tap shows the last seven days. */
 export function StreakButton(): ReactElement {
   const styles = useStyles();
   const { current, isActiveToday, isWaitingToSync } = useStreak();
@@ -24,11 +24,13 @@ export function StreakButton(): ReactElement {
         onPress={() => setIsOpen(true)}
         style={styles.button}
       >
-        <Icon name={isActiveToday ? 'flame' : 'flame-outline'} size={20} color="flame" />
+        <Icon name="flame" size={20} color="flame" />
         <AppText variant="row" color="warning" maxFontSizeMultiplier={1.4}>
           {current}
         </AppText>
-        {isWaitingToSync && <Icon name="sync" size={14} color="warning" />}
+        {(isActiveToday || isWaitingToSync) && (
+          <Icon name={isWaitingToSync ? 'sync' : 'checkmark'} size={14} color="warning" />
+        )}
       </Touchable>
       {isOpen && (
         <Sheet label="Your streak" onClose={() => setIsOpen(false)}>

@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeInUp, ZoomIn } from 'react-native-reanimated';
@@ -16,15 +16,14 @@ import { useIsOnline } from '@/lib/network/connectivity';
 
 import { useStreak } from '../data/useStreak';
 
-const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
+const DAY_OFFSETS = [-6, -5, -4, -3, -2, -1, 0];
 
-/** The streak count over this week's active days. */
+/** The streak count over the last seven days. */
 export function StreakCard(): ReactElement {
   const styles = useStyles();
   const { current, longest, activeDates, isWaitingToSync } = useStreak();
   const isOnline = useIsOnline();
   const today = useToday();
-  const monday = startOfISOWeek(parseISO(today));
 
   return (
     <Card style={styles.card}>
@@ -42,8 +41,10 @@ export function StreakCard(): ReactElement {
         </AppText>
       </View>
       <View style={styles.week}>
-        {WEEKDAYS.map((weekday, index) => {
-          const date = formatLocalDate(addDays(monday, index));
+        {DAY_OFFSETS.map((dayOffset, index) => {
+          const day = addDays(parseISO(today), dayOffset);
+          const weekday = format(day, 'EEEE');
+          const date = formatLocalDate(day);
           const isActive = activeDates.has(date);
           return (
             <View

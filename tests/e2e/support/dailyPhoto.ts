@@ -3,8 +3,9 @@ import { expect, type Page } from '@playwright/test';
 import type { DailyObject, DailyPhotoDetail, Position } from '@/lib/api/schema';
 
 import { openApp } from './app';
+import { API_URL } from './environment';
 import type { TestLearner } from './learners';
-import { pressButton } from './lessons';
+import { getLesson, pressButton, requestLesson } from './lessons';
 
 export async function openDailyPhoto(page: Page, learner: TestLearner): Promise<DailyPhotoDetail> {
   await openApp(page, { learner });
@@ -33,4 +34,32 @@ export async function findEveryObject(page: Page, objects: DailyObject[]) {
     await tapPhoto(page, (await getPromptedObject(page, objects)).position);
     await pressButton(page, 'Next');
   }
+}
+
+/** Answers `GET /daily-photo` with a landscape photo that has a square around each of its objects. */
+export async function showLandscapeDailyPhoto(page: Page, learner: TestLearner) {
+  const { id, title, photo, objects } = await getLesson(
+    learner,
+    await requestLesson(learner, 'castle-on-river.jpg'),
+  );
+  const offsets = [
+    [-0.03, -0.03],
+    [0.03, -0.03],
+    [0.03, 0.03],
+    [-0.03, 0.03],
+  ];
+  const dailyPhoto: DailyPhotoDetail = {
+    id,
+    title,
+    photo,
+    date: '2026-01-01',
+    language: 'en',
+    correction: null,
+    objects: objects.map((object) => ({
+      ...object,
+      polygon: offsets.map(([x, y]) => [object.position.x + x, object.position.y + y]),
+    })),
+  };
+  await page.route(`${API_URL}/daily-photo`, (route) => route.fulfill({ json: dailyPhoto }));
+  return dailyPhoto;
 }
