@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { setDeviceConnected } from '@/lib/network/connectivity';
 import { useSyncQueue } from '@/lib/sync/syncQueue';
 import { renderWithProviders } from '@/tests/utils/renderWithProviders';
 
@@ -11,6 +12,8 @@ import { buildWord } from './sessionFixtures';
 const taza = buildWord('taza', 'cup');
 const coche = buildWord('coche', 'car', { article: 'el' });
 const carro = buildWord('carro', 'car', { article: 'el' });
+
+beforeEach(() => setDeviceConnected(false));
 
 function renderSession(mode, savedWords) {
   const services = {
@@ -44,7 +47,7 @@ function listFinishedSessions() {
     .map((it) => it.payload);
 }
 
-describe('with the server unreachable', () => {
+describe('offline', () => {
   it('queues the finished session with its first-answer score', async () => {
     renderSession('typing', [taza]);
 
