@@ -3,7 +3,7 @@ import { type Grade, gradeTypedAnswer } from '@/lib/spanish/gradeTypedAnswer';
 
 import { GAP_FILL_STEP, READING_STEP, SENTENCES_STEP } from './steps';
 
-export type GapInputMode = 'bank' | 'typing';
+type GapInputMode = 'bank' | 'typing';
 
 export interface GapResult {
   grade: Grade;

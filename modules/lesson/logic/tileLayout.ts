@@ -5,7 +5,7 @@ const ROW_GAP = 14;
 /** The distance between the last answer line and the first bank row. */
 const BANK_GAP = 24;
 
-export interface BoardLayout {
+interface BoardLayout {
   /** Each tile's slot in the bank, by tile index. */
   bankSlots: Rectangle[];
   /** Each tile's current position, by tile index. */

@@ -14,7 +14,7 @@ interface TextChange {
   corrected: TextRange;
 }
 
-export interface CorrectionSegment {
+interface CorrectionSegment {
   kind: 'unchanged' | 'removed' | 'added';
   text: string;
   /** The corrected sentence that contains the segment. */

@@ -115,15 +115,15 @@ function DescriptionForm({
         </Footer>
       }
     >
-      <View style={styles.promptRow}>
-        <View style={styles.prompt}>
-          <AppText role="heading" variant="eyebrow" color="primary">
+      <View style={styles.prompt}>
+        <View style={styles.eyebrowRow}>
+          <AppText role="heading" variant="eyebrow" color="primary" style={styles.eyebrow}>
             {eyebrow}
           </AppText>
-          <SpanishText text={prompt.text} source={source} variant="heading" />
-          <AppText color="textMuted">{prompt.translation}</AppText>
+          <SpeakButton text={prompt.text} variant="plain" size="small" />
         </View>
-        <SpeakButton text={prompt.text} variant="tinted" />
+        <SpanishText text={prompt.text} source={source} variant="heading" />
+        <AppText color="textMuted">{prompt.translation}</AppText>
       </View>
       <SuggestedWords source={source} text={draft.text} />
     </ExerciseScreen>
@@ -131,6 +131,12 @@ function DescriptionForm({
 }
 
 const styles = StyleSheet.create({
-  promptRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  prompt: { flex: 1, gap: spacing.xs },
+  prompt: { gap: spacing.xs },
+  eyebrowRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginVertical: -spacing.md,
+    marginRight: -spacing.sm,
+  },
+  eyebrow: { flex: 1 },
 });

@@ -52,7 +52,7 @@ export function ExerciseScreen({
       else scrollRef.current?.scrollTo({ y: 0, animated: false });
     });
     return () => cancelAnimationFrame(frameId);
-  }, [scrollKey, scrollAnchor, isKeyboardOpen]);
+  }, [scrollKey, scrollAnchor, isKeyboardOpen, freeHeight]);
 
   return (
     <Screen header={header} footer={footer} scrollRef={scrollRef}>

@@ -20,6 +20,9 @@ export function SuggestedWords({ source, text }: SuggestedWordsProps): ReactElem
   const colors = useColors();
   return (
     <View style={styles.words}>
+      <AppText variant="captionBold" color="textMuted" style={styles.title}>
+        Try to use these words
+      </AppText>
       {source.objects?.map((sense, index) => {
         const headword = formatHeadword(sense);
         const isUsed = findExampleForms({ ...sense, example: text }).length > 0;
@@ -61,7 +64,8 @@ export function SuggestedWords({ source, text }: SuggestedWordsProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  words: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginTop: -spacing.sm },
+  words: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  title: { width: '100%' },
   target: { minHeight: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
   word: {
     flexDirection: 'row',

@@ -10,7 +10,7 @@ import { SpanishText } from '@/modules/vocabulary/ui/SpanishText';
 
 import { fillGap } from '../../logic/grading';
 
-const BLANK = '_________';
+const BLANK = '________';
 
 interface GapSentenceProps {
   item: GapItem;

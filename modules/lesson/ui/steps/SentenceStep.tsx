@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -14,13 +14,13 @@ import { isAcceptedOrder, joinTiles } from '../../logic/grading';
 import { findPhotoFocus } from '../../logic/lessonWords';
 import { GrammarTipCard } from '../GrammarTipCard';
 import { AnswerFeedback } from './AnswerFeedback';
-import { StepLabel } from './StepHeading';
+import { StepHeading, StepLabel } from './StepHeading';
 import type { StepProps } from './StepProps';
 import { TileBoard } from './TileBoard';
 
-/** Longer sentences need the height for their tiles, so that a drag never has to scroll. */
-const MAX_TILE_COUNT_WITH_LARGE_PHOTO = 8;
-const SMALL_PHOTO_HEIGHT = 110;
+/** Past either limit the photo becomes a thumbnail, so that a drag does not have to scroll. */
+const MAX_TILE_COUNT_WITH_PHOTO = 9;
+const MIN_WINDOW_HEIGHT_WITH_PHOTO = 700;
 
 export function SentenceStep(props: StepProps & { item: SentenceItem }): ReactElement {
   const { lesson, content, source, header, item, progress, updateDraft, submitAnswer, advance } =
@@ -31,6 +31,10 @@ export function SentenceStep(props: StepProps & { item: SentenceItem }): ReactEl
   const isCorrect = isAcceptedOrder(item, answer);
   const outcome = isCorrect ? 'correct' : 'incorrect';
   const focus = findPhotoFocus(lesson.objects, item.sentence);
+  const counter = `${itemIndex + 1} of ${content.sentences.length}`;
+  const showsPhoto =
+    useWindowDimensions().height >= MIN_WINDOW_HEIGHT_WITH_PHOTO &&
+    item.tiles.length <= MAX_TILE_COUNT_WITH_PHOTO;
 
   const footer = isChecked ? (
     <AnswerFeedback
@@ -56,15 +60,16 @@ export function SentenceStep(props: StepProps & { item: SentenceItem }): ReactEl
     <ExerciseScreen
       header={header}
       footer={footer}
-      photoProps={{ photo: lesson.photo, focus }}
-      maxPhotoHeight={
-        item.tiles.length > MAX_TILE_COUNT_WITH_LARGE_PHOTO ? SMALL_PHOTO_HEIGHT : undefined
-      }
+      photoProps={showsPhoto ? { photo: lesson.photo, focus } : undefined}
       scrollKey={itemIndex}
       scrollAnchor={isChecked ? 'end' : 'start'}
     >
       <View style={styles.prompt}>
-        <StepLabel step={step} counter={`${itemIndex + 1} of ${content.sentences.length}`} />
+        {showsPhoto ? (
+          <StepLabel step={step} counter={counter} />
+        ) : (
+          <StepHeading step={step} title={`Sentence ${counter}`} photo={lesson.photo} />
+        )}
         <AppText variant="heading">{item.translation}</AppText>
       </View>
       <TileBoard
@@ -80,5 +85,5 @@ export function SentenceStep(props: StepProps & { item: SentenceItem }): ReactEl
 }
 
 const styles = StyleSheet.create({
-  prompt: { gap: spacing.xs },
+  prompt: { gap: spacing.sm },
 });

@@ -67,5 +67,5 @@ export function LessonFinish({ lesson }: { lesson: LessonDetail }): ReactElement
 const styles = StyleSheet.create({
   content: { paddingTop: spacing.lg },
   photo: { height: 190, justifyContent: 'flex-end' },
-  caption: { padding: spacing.lg, paddingTop: 2 * spacing.xl },
+  caption: { padding: spacing.lg, paddingTop: 5 * spacing.xl },
 });

@@ -35,7 +35,9 @@ export function ScoreCard({
           <AppText variant="heading">
             {score === null ? 'Waiting to sync' : getScoreTitle(score)}
           </AppText>
-          <AppText color="textMuted">{caption}</AppText>
+          <AppText variant="caption" color="textMuted">
+            {caption}
+          </AppText>
         </View>
       </View>
       <Divider />
