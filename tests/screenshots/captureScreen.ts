@@ -3,7 +3,7 @@ import { expect, type Page } from '@playwright/test';
 
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 const DEFAULT_VIEWPORT = { width: 390, height: 844 };
-const SETTLE_DELAY_MS = 400;
+const SETTLE_DELAY_MS = 500;
 
 /**
  * Saves the page as screenshots/<width>-<scheme>/<name>.png at both sizes and in both colour
@@ -28,9 +28,6 @@ async function waitUntilPainted(page: Page) {
     () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 2000 })),
   );
   await page.waitForTimeout(SETTLE_DELAY_MS);
-  await page.evaluate(() =>
-    Promise.allSettled([...document.images].map((image) => image.decode())),
-  );
 }
 
 async function findSeriousViolations(page: Page) {
