@@ -6,10 +6,9 @@ from uuid import UUID, uuid4
 
 from pydantic import Field
 
-from ojeada.accounts.models import Profile, User
+from ojeada.accounts.models import Profile, Tier, User
 from ojeada.accounts.passwords import hash_password
 from ojeada.accounts.tokens import issue_token
-from ojeada.billing.models import Tier
 from ojeada.billing.service import grant_premium
 from ojeada.clock import get_current_time
 from ojeada.context import AppContext
@@ -85,6 +84,7 @@ async def create_learner(
         password_hash=await hash_password(password),
     )
     user.profile = build_profile(user.id, options) if options.has_profile else None
+    user.entitlement = None
     async with context.session_factory() as session:
         session.add(user)
         await session.flush()

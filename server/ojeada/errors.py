@@ -1,14 +1,18 @@
 """Errors that become `{code, message}` responses. The app shows `message` to the learner."""
 
+import logging
 from collections.abc import Mapping
 from http import HTTPStatus
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from sqlalchemy.exc import IntegrityError
 from starlette.exceptions import HTTPException
 
 from ojeada.schemas import ApiModel
+
+logger = logging.getLogger(__name__)
 
 
 class ErrorResponse(ApiModel):
@@ -100,6 +104,15 @@ def register_error_handlers(app: FastAPI) -> None:
             return error_type(error.detail).to_response()
         body = ErrorResponse(code=HTTPStatus(error.status_code).name.lower(), message=error.detail)
         return JSONResponse(body.model_dump(), error.status_code, error.headers)
+
+    @app.exception_handler(IntegrityError)
+    async def handle_integrity_error(request: Request, error: IntegrityError) -> JSONResponse:
+        """A concurrent request removed a referenced row, or inserted the same key."""
+        # The lines after the first quote the row, which can hold a learner's text.
+        logger.warning(
+            "%s %s: %s", request.method, request.url.path, str(error.orig).splitlines()[0]
+        )
+        return ConflictError().to_response()
 
     # Starlette re-raises the exception after this handler, so the server still logs it.
     @app.exception_handler(Exception)

@@ -1,7 +1,8 @@
 import re
+from datetime import datetime
 from typing import Annotated, TypeVar
 
-from pydantic import AfterValidator, field_validator
+from pydantic import AfterValidator, AwareDatetime, field_validator
 from pydantic.alias_generators import to_camel
 from sqlmodel import SQLModel
 
@@ -9,6 +10,7 @@ Value = TypeVar("Value")
 
 # PostgreSQL cannot store NUL, and a lone surrogate has no UTF-8 encoding.
 UNSTORABLE_CHARACTER = re.compile("[\x00\ud800-\udfff]")
+SUPPORTED_YEARS = range(1970, 3000)
 
 
 def reject_unstorable_text(value: Value) -> Value:
@@ -24,7 +26,14 @@ def reject_unstorable_text(value: Value) -> Value:
     return value
 
 
-# For query, path and form parameters, which ApiModel does not validate.
+def validate_year(value: datetime) -> datetime:
+    if value.year not in SUPPORTED_YEARS:
+        raise ValueError(f"year {value.year} is out of range")
+    return value
+
+
+DeviceTime = Annotated[AwareDatetime, AfterValidator(validate_year)]
+# For query, path and form parameters, which RequestModel does not validate.
 StorableText = Annotated[str, AfterValidator(reject_unstorable_text)]
 
 
@@ -32,6 +41,10 @@ class ApiModel(SQLModel):
     """Base of request and response models: snake_case in Python, camelCase in JSON."""
 
     model_config = {"alias_generator": to_camel, "validate_by_name": True}
+
+
+class RequestModel(ApiModel):
+    """Base of request bodies. Responses skip this check, since their text is already stored."""
 
     @field_validator("*")
     @classmethod

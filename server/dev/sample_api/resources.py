@@ -7,7 +7,7 @@ import httpx
 
 from dev.learners import Learner, LearnerOptions, create_learner
 from dev.sample_api.request import SampleRequest, build_upload, create_id, wait_for_generation
-from ojeada.billing.models import Tier
+from ojeada.accounts.models import Tier
 from ojeada.context import AppContext
 
 LEARNER_TEXT = "yo tiene un ornitorrinco"

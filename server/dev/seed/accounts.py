@@ -2,9 +2,9 @@ import json
 
 from dev.learners import LearnerOptions, StreakOptions, create_learner
 from dev.seed.learners import seed_free_learner, seed_premium_learner
+from ojeada.accounts.models import Tier
 from ojeada.accounts.service import find_user_by_email
 from ojeada.admin.operators import find_operator, save_operator
-from ojeada.billing.models import Tier
 from ojeada.context import AppContext
 from ojeada.enums import Level
 from ojeada.settings import SERVER_DIRECTORY

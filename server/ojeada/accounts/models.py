@@ -1,4 +1,5 @@
 from datetime import date, datetime
+from enum import StrEnum
 from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
 
@@ -30,6 +31,21 @@ class Profile(SQLModel, table=True):
     push_token: str | None = None
 
 
+class Tier(StrEnum):
+    FREE = "free"
+    PREMIUM = "premium"
+
+
+class Entitlement(SQLModel, table=True):
+    """A user without a row is free."""
+
+    user_id: UUID = Field(primary_key=True, foreign_key="user.id", ondelete="CASCADE")
+    tier: Tier
+    expires_at: datetime
+    source: str
+    updated_at: datetime = Field(default_factory=get_current_time)
+
+
 class User(SQLModel, table=True):
     __table_args__ = (
         # Partial, so that a deleted account's email can register again before the sweep.
@@ -49,6 +65,17 @@ class User(SQLModel, table=True):
     deleted_at: datetime | None = None
 
     profile: Profile | None = Relationship(sa_relationship_kwargs={"lazy": "joined"})
+    entitlement: Entitlement | None = Relationship(sa_relationship_kwargs={"lazy": "joined"})
+
+    @property
+    def tier(self) -> Tier:
+        if self.entitlement and self.entitlement.expires_at > get_current_time():
+            return self.entitlement.tier
+        return Tier.FREE
+
+    @property
+    def is_premium(self) -> bool:
+        return self.tier is Tier.PREMIUM
 
     @property
     def effective_profile(self) -> Profile:

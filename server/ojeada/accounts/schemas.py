@@ -5,7 +5,7 @@ from email_validator import EmailNotValidError, validate_email
 from pydantic import AfterValidator, Field, StringConstraints
 
 from ojeada.accounts.passwords import MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH
-from ojeada.schemas import ApiModel
+from ojeada.schemas import ApiModel, RequestModel
 
 
 def normalize_email(email: str) -> str:
@@ -20,21 +20,21 @@ Email = Annotated[str, Field(max_length=320), AfterValidator(normalize_email)]
 NewPassword = Annotated[str, Field(min_length=MIN_PASSWORD_LENGTH, max_length=MAX_PASSWORD_LENGTH)]
 
 
-class SignUpRequest(ApiModel):
+class SignUpRequest(RequestModel):
     email: Email
     password: NewPassword
 
 
-class SignInRequest(ApiModel):
+class SignInRequest(RequestModel):
     email: Email
     password: str = Field(max_length=MAX_PASSWORD_LENGTH)
 
 
-class ResetCodeRequest(ApiModel):
+class ResetCodeRequest(RequestModel):
     email: Email
 
 
-class PasswordResetRequest(ApiModel):
+class PasswordResetRequest(RequestModel):
     email: Email
     code: Annotated[str, StringConstraints(strip_whitespace=True, max_length=32)]
     password: NewPassword

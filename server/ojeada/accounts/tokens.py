@@ -4,7 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 
 import jwt
-from sqlmodel import col, delete, select
+from sqlmodel import bindparam, col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ojeada.accounts.models import AuthSession, User
@@ -14,6 +14,12 @@ from ojeada.settings import Settings
 
 JWT_ALGORITHM = "HS256"
 SESSION_LIFETIME = timedelta(days=365)
+# Built once, since every authenticated request runs it.
+USER_OF_SESSION = (
+    select(User)
+    .join(AuthSession)
+    .where(AuthSession.id == bindparam("id"), col(User.deleted_at).is_(None))
+)
 
 
 def issue_token(session: AsyncSession, settings: Settings, user: User) -> str:
@@ -37,12 +43,7 @@ def decode_auth_session_id(settings: Settings, token: str) -> UUID:
 
 
 async def get_authenticated_user(session: AsyncSession, auth_session_id: UUID) -> User:
-    statement = (
-        select(User)
-        .join(AuthSession)
-        .where(AuthSession.id == auth_session_id, col(User.deleted_at).is_(None))
-    )
-    user = (await session.exec(statement)).first()
+    user = (await session.exec(USER_OF_SESSION, params={"id": auth_session_id})).first()
     if user is None:
         raise UnauthorizedError
     return user

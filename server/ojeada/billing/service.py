@@ -4,24 +4,11 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from ojeada.accounts.models import User
+from ojeada.accounts.models import Entitlement, Tier, User
 from ojeada.accounts.service import lock_user
-from ojeada.billing.models import Entitlement, Purchase, Tier
+from ojeada.billing.models import Purchase
 from ojeada.billing.receipts import InvalidReceiptError, VerifiedPurchase
 from ojeada.clock import get_current_time
-
-
-async def find_entitlement(session: AsyncSession, user: User) -> Entitlement | None:
-    return await session.get(Entitlement, user.id, populate_existing=True)
-
-
-async def get_tier(session: AsyncSession, user: User) -> Tier:
-    entitlement = await find_entitlement(session, user)
-    return entitlement.effective_tier if entitlement else Tier.FREE
-
-
-async def is_premium(session: AsyncSession, user: User) -> bool:
-    return await get_tier(session, user) is Tier.PREMIUM
 
 
 async def grant_premium(
@@ -29,12 +16,12 @@ async def grant_premium(
 ) -> Entitlement:
     """Make `user` premium until `expires_at`, unless their entitlement already lasts longer."""
     await lock_user(session, user.id)
-    current = await find_entitlement(session, user)
-    if current and current.expires_at >= expires_at:
-        return current
-    return await session.merge(
-        Entitlement(user_id=user.id, tier=Tier.PREMIUM, source=source, expires_at=expires_at)
-    )
+    await session.refresh(user, ["entitlement"])
+    if user.entitlement is None or user.entitlement.expires_at < expires_at:
+        user.entitlement = await session.merge(
+            Entitlement(user_id=user.id, tier=Tier.PREMIUM, source=source, expires_at=expires_at)
+        )
+    return user.entitlement
 
 
 async def redeem_purchase(session: AsyncSession, user: User, purchase: VerifiedPurchase) -> None:

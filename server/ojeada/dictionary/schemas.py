@@ -3,7 +3,7 @@ from typing import Annotated
 from pydantic import Field
 
 from ojeada.enums import Article, Gender, NativeLanguage, PartOfSpeech
-from ojeada.schemas import ApiModel
+from ojeada.schemas import ApiModel, RequestModel
 
 MAX_FORM_COUNT = 300
 MAX_FORM_LENGTH = 40
@@ -17,7 +17,7 @@ class WordSense(ApiModel):
     translation: str
 
 
-class LookupRequest(ApiModel):
+class LookupRequest(RequestModel):
     forms: list[Annotated[str, Field(max_length=MAX_FORM_LENGTH)]] = Field(
         max_length=MAX_FORM_COUNT
     )

@@ -4,7 +4,8 @@ from datetime import UTC, datetime
 from uuid import UUID
 
 from sqlalchemy import tuple_
-from sqlmodel import col, select
+from sqlalchemy.orm import defer
+from sqlmodel import bindparam, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ojeada.accounts.models import User
@@ -17,6 +18,31 @@ from ojeada.tutor.corrections import build_correction_result
 from ojeada.tutor.models import Correction
 
 CURSOR_TIME_FORMAT = "%Y%m%dT%H%M%S.%f"
+
+# The first correction is the one that step 4 was scored from.
+_FIRST_CORRECTION_ID = (
+    select(Correction.id)
+    .where(Correction.lesson_id == bindparam("lesson_id"))
+    .order_by(col(Correction.created_at))
+    .limit(1)
+    .scalar_subquery()
+)
+_STEP_RESULTS = (
+    select(StepResult, Correction)
+    .outerjoin(
+        Correction,
+        (col(StepResult.step) == Step.DESCRIBE.value)
+        & (col(Correction.id) == _FIRST_CORRECTION_ID),
+    )
+    .where(StepResult.lesson_id == bindparam("lesson_id"))
+    .order_by(col(StepResult.step))
+)
+# Loader options that skip the large JSON columns, which a summary does not show.
+_SUMMARY_OPTIONS = (
+    defer(Lesson.content, raiseload=True),  # type: ignore[arg-type]
+    defer(Lesson.model_input, raiseload=True),  # type: ignore[arg-type]
+    defer(Lesson.turns, raiseload=True),  # type: ignore[arg-type]
+)
 
 
 async def get_lesson(
@@ -47,34 +73,20 @@ def get_scene(lesson: Lesson) -> Scene:
 
 async def find_last_scene(session: AsyncSession, user: User) -> Scene | None:
     statement = (
-        select(Lesson)
+        select(col(Lesson.model_input))
         .where(Lesson.user_id == user.id, Lesson.status != LessonStatus.FAILED)
         .order_by(col(Lesson.started_at).desc())
         .limit(1)
     )
-    lesson = (await session.exec(statement)).first()
-    return get_scene(lesson) if lesson else None
+    model_input = (await session.exec(statement)).first()
+    return LessonInput.model_validate(model_input).scene if model_input else None
 
 
 async def load_lesson_detail(session: AsyncSession, lesson: Lesson) -> LessonDetail:
     results: list[StepResult] = []
     correction = None
     if lesson.status in (LessonStatus.IN_PROGRESS, LessonStatus.COMPLETED):
-        # The first correction is the one that step 4 was scored from.
-        first_correction_id = (
-            select(Correction.id)
-            .where(Correction.lesson_id == lesson.id)
-            .order_by(col(Correction.created_at))
-            .limit(1)
-            .scalar_subquery()
-        )
-        is_describe_step = col(StepResult.step) == Step.DESCRIBE.value
-        rows = await session.exec(
-            select(StepResult, Correction)
-            .outerjoin(Correction, is_describe_step & (col(Correction.id) == first_correction_id))
-            .where(StepResult.lesson_id == lesson.id)
-            .order_by(col(StepResult.step))
-        )
+        rows = await session.exec(_STEP_RESULTS, params={"lesson_id": lesson.id})
         for result, step_correction in rows:
             results.append(result)
             correction = step_correction or correction
@@ -95,6 +107,7 @@ async def list_lessons(
         .where(Lesson.user_id == user.id, Lesson.status != LessonStatus.FAILED)
         .order_by(col(Lesson.started_at).desc(), col(Lesson.id).desc())
         .limit(limit + 1)
+        .options(*_SUMMARY_OPTIONS)
     )
     if cursor:
         statement = statement.where(

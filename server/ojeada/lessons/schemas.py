@@ -7,7 +7,7 @@ from pydantic import Field
 from ojeada.enums import Level, NativeLanguage
 from ojeada.lessons.models import LessonFailure, LessonStatus
 from ojeada.photos.schemas import PhotoObject, PhotoReference
-from ojeada.schemas import ApiModel
+from ojeada.schemas import ApiModel, RequestModel
 from ojeada.tutor.schemas import (
     MAX_LEARNER_TEXT_LENGTH,
     ActivityRequest,
@@ -120,7 +120,7 @@ class LessonPage(ApiModel):
     next_cursor: str | None
 
 
-class LessonRequest(ApiModel):
+class LessonRequest(RequestModel):
     """A built-in topic brings its own photo; anything else needs `photoId`."""
 
     id: UUID

@@ -7,8 +7,7 @@ from contextlib import asynccontextmanager
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col, delete
+from sqlmodel import col, delete, text
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ojeada.clock import get_current_time
@@ -19,6 +18,13 @@ from ojeada.llm.models import WorkClaim
 POLL_INTERVAL_SECONDS = 0.2
 # Covers the holder's work before and after the call itself.
 EXPIRY_MARGIN = timedelta(seconds=5)
+
+# Plain SQL, because SQLAlchemy compiles its own upsert construct again on every execution.
+_TAKE_FREE_CLAIM = text("""
+    INSERT INTO work_claim (key, token, expires_at) VALUES (:key, :token, :expires_at)
+    ON CONFLICT (key) DO UPDATE SET token = :token, expires_at = :expires_at
+    WHERE work_claim.expires_at < :now
+""")
 
 
 @asynccontextmanager
@@ -51,15 +57,14 @@ async def hold_claim(
 
 async def _try_claim(session: AsyncSession, key: str, token: UUID, duration: timedelta) -> bool:
     now = get_current_time()
-    lease = {"token": token, "expires_at": now + duration + EXPIRY_MARGIN}
-    statement = (
-        insert(WorkClaim)
-        .values(key=key, **lease)
-        .on_conflict_do_update(
-            index_elements=["key"], set_=lease, where=col(WorkClaim.expires_at) < now
-        )
-    )
-    return (await session.exec(statement)).rowcount == 1
+    parameters = {
+        "key": key,
+        "token": token,
+        "expires_at": now + duration + EXPIRY_MARGIN,
+        "now": now,
+    }
+    connection = await session.connection()
+    return (await connection.execute(_TAKE_FREE_CLAIM, parameters)).rowcount == 1
 
 
 async def delete_expired_claims(context: AppContext) -> None:

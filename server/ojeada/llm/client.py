@@ -9,6 +9,7 @@ from dataclasses import dataclass
 
 import httpx
 from pydantic import BaseModel, Field, ValidationError
+from pydantic_core import to_json
 
 from ojeada.context import AppContext
 from ojeada.llm.errors import ModelError, ModelRefusalError, ModelTimeoutError
@@ -108,8 +109,12 @@ class ModelClient:
         try:
             response = await self.http_client.post(
                 f"{self.settings.llm_base_url.rstrip('/')}/chat/completions",
-                json=body,
-                headers={"Authorization": f"Bearer {self.settings.llm_api_key.get_secret_value()}"},
+                # Several times faster than httpx's json= on a base64 photo.
+                content=to_json(body),
+                headers={
+                    "Authorization": f"Bearer {self.settings.llm_api_key.get_secret_value()}",
+                    "Content-Type": "application/json",
+                },
                 timeout=None,
             )
         except httpx.RequestError as error:

@@ -6,9 +6,9 @@ from zoneinfo import available_timezones
 
 from pydantic import AfterValidator, Field, field_validator
 
-from ojeada.billing.models import Tier
+from ojeada.accounts.models import Tier
 from ojeada.enums import Goal, Interest, Level, NativeLanguage, VoiceId
-from ojeada.schemas import ApiModel
+from ojeada.schemas import ApiModel, RequestModel
 from ojeada.streaks.schemas import StreakSummary
 
 list_timezones = cache(available_timezones)
@@ -20,7 +20,7 @@ def validate_timezone(timezone: str) -> str:
     return timezone
 
 
-class LearnerProfile(ApiModel):
+class LearnerProfile(RequestModel):
     native_language: NativeLanguage
     level: Level
     goals: list[Goal]
@@ -65,5 +65,5 @@ class Me(ApiModel):
     quota: QuotaSummary
 
 
-class ReceiptSubmission(ApiModel):
+class ReceiptSubmission(RequestModel):
     receipt: str = Field(min_length=1)

@@ -2,8 +2,6 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ojeada.accounts.models import Profile, User
 from ojeada.accounts.service import lock_user
-from ojeada.billing.models import Tier
-from ojeada.billing.service import find_entitlement
 from ojeada.me.schemas import EntitlementSummary, LearnerProfile, Me, QuotaSummary
 from ojeada.quotas.models import QuotaKind
 from ojeada.quotas.service import (
@@ -19,9 +17,9 @@ async def save_profile(session: AsyncSession, user: User, profile: LearnerProfil
     user.profile = await session.merge(Profile(user_id=user.id, **profile.model_dump()))
 
 
-async def get_quota_summary(session: AsyncSession, user: User, tier: Tier) -> QuotaSummary:
+async def get_quota_summary(session: AsyncSession, user: User) -> QuotaSummary:
     local_date = user.local_date
-    if tier is Tier.PREMIUM:
+    if user.is_premium:
         return QuotaSummary(
             local_date=local_date,
             daily_lesson_limit=None,
@@ -42,15 +40,13 @@ async def get_quota_summary(session: AsyncSession, user: User, tier: Tier) -> Qu
 
 
 async def build_me(session: AsyncSession, user: User) -> Me:
-    entitlement = await find_entitlement(session, user)
-    tier = entitlement.effective_tier if entitlement else Tier.FREE
     return Me(
         user_id=user.id,
         email=user.auth_subject,
         profile=LearnerProfile.model_validate(user.profile.model_dump()) if user.profile else None,
         entitlement=EntitlementSummary(
-            tier=tier, expires_at=entitlement.expires_at if entitlement else None
+            tier=user.tier, expires_at=user.entitlement.expires_at if user.entitlement else None
         ),
         streak=await get_streak_summary(session, user),
-        quota=await get_quota_summary(session, user, tier),
+        quota=await get_quota_summary(session, user),
     )

@@ -4,9 +4,7 @@ from datetime import timedelta
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from ojeada.accounts.models import User
-from ojeada.billing.models import Tier
-from ojeada.billing.service import get_tier
+from ojeada.accounts.models import Tier, User
 from ojeada.rate_limits.service import RateLimit, count_attempts
 
 GENERATION_LIMIT = RateLimit(
@@ -37,6 +35,6 @@ async def spend_model_calls(session: AsyncSession, user: User, call_count: int =
 
     Commits `session`, so that a failed call stays counted and no connection is held during it.
     """
-    budget = MODEL_CALL_BUDGETS[await get_tier(session, user)]
+    budget = MODEL_CALL_BUDGETS[user.tier]
     await count_attempts(session, budget, user.id, call_count)
     await session.commit()

@@ -12,7 +12,6 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ojeada.accounts.models import User
 from ojeada.accounts.service import lock_user
-from ojeada.billing.service import is_premium
 from ojeada.errors import PremiumRequiredError
 from ojeada.quotas.models import QuotaKind, QuotaReservation
 
@@ -46,7 +45,7 @@ async def count_remaining_free_uses(
 
 async def check_quota(session: AsyncSession, user: User, kind: QuotaKind, local_date: date) -> None:
     """Raise QuotaExceededError if `user` has no use of `kind` left on `local_date`."""
-    if await is_premium(session, user):
+    if user.is_premium:
         return
     if (await count_remaining_free_uses(session, user, local_date))[kind] == 0:
         raise QuotaExceededError(kind)

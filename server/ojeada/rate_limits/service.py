@@ -6,13 +6,23 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import case, col, delete
+from sqlmodel import col, delete, text
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ojeada.clock import get_current_time
 from ojeada.errors import ApiError
 from ojeada.rate_limits.models import RateLimitCounter
+
+# Plain SQL, because SQLAlchemy compiles its own upsert construct again on every execution.
+INCREMENT_COUNTER = text("""
+    INSERT INTO rate_limit_counter AS stored (key, user_id, attempt_count, expires_at)
+    VALUES (:key, :user_id, :attempt_count, :expires_at)
+    ON CONFLICT (key) DO UPDATE SET
+        attempt_count = :attempt_count
+            + CASE WHEN stored.expires_at > :now THEN stored.attempt_count ELSE 0 END,
+        expires_at = CASE WHEN stored.expires_at > :now THEN stored.expires_at ELSE :expires_at END
+    RETURNING attempt_count, expires_at
+""")
 
 
 @dataclass(frozen=True)
@@ -45,28 +55,15 @@ async def count_attempts(
     session's transaction, and concurrent attempts by `subject` wait until it ends.
     """
     now = get_current_time()
-    stored_count, stored_expiry = (
-        col(RateLimitCounter.attempt_count),
-        col(RateLimitCounter.expires_at),
-    )
-    statement = (
-        insert(RateLimitCounter)
-        .values(
-            key=build_counter_key(limit, subject),
-            user_id=subject if isinstance(subject, UUID) else None,
-            attempt_count=attempt_count,
-            expires_at=now + limit.window,
-        )
-        .on_conflict_do_update(
-            index_elements=["key"],
-            set_={
-                "attempt_count": case((stored_expiry > now, stored_count), else_=0) + attempt_count,
-                "expires_at": case((stored_expiry > now, stored_expiry), else_=now + limit.window),
-            },
-        )
-        .returning(stored_count, stored_expiry)
-    )
-    total_count, expires_at = (await session.exec(statement)).one()
+    parameters = {
+        "key": build_counter_key(limit, subject),
+        "user_id": subject if isinstance(subject, UUID) else None,
+        "attempt_count": attempt_count,
+        "expires_at": now + limit.window,
+        "now": now,
+    }
+    connection = await session.connection()
+    total_count, expires_at = (await connection.execute(INCREMENT_COUNTER, parameters)).one()
     if total_count > limit.attempt_limit:
         raise RateLimitError(limit.message, retry_after=expires_at - now)
 

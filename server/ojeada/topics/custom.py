@@ -6,7 +6,6 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ojeada.accounts.models import User
 from ojeada.accounts.service import lock_user
-from ojeada.billing.service import is_premium
 from ojeada.clock import get_current_time
 from ojeada.errors import PremiumRequiredError
 from ojeada.quotas.budgets import count_generation, spend_model_calls
@@ -20,7 +19,7 @@ async def create_custom_topic(
     session: AsyncSession, user: User, request: TopicRequest
 ) -> tuple[Topic, bool]:
     """Return the topic and whether it needs a generation job. A repeated request needs none."""
-    if not await is_premium(session, user):
+    if not user.is_premium:
         raise PremiumRequiredError("Creating your own topics is part of Ojeada Premium.")
     await lock_user(session, user.id)
     if topic := await session.get(Topic, request.id):

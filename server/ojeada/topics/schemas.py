@@ -7,7 +7,7 @@ from pydantic import AfterValidator, BeforeValidator, Field
 from ojeada.dictionary.schemas import WordSense
 from ojeada.enums import NativeLanguage
 from ojeada.photos.schemas import PhotoObject, PhotoReference
-from ojeada.schemas import ApiModel
+from ojeada.schemas import ApiModel, RequestModel
 from ojeada.topics.models import TopicStatus
 
 
@@ -31,7 +31,7 @@ Description = Annotated[
 ]
 
 
-class TopicRequest(ApiModel):
+class TopicRequest(RequestModel):
     """`id` is made by the app, so that a repeated request creates one topic."""
 
     id: UUID

@@ -8,7 +8,6 @@ from sqlmodel import col, delete, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ojeada.accounts.models import Profile, User
-from ojeada.billing.service import is_premium
 from ojeada.errors import ConflictError, NotFoundError, PremiumRequiredError
 from ojeada.photos.models import Photo
 from ojeada.photos.service import build_photo_reference
@@ -71,7 +70,7 @@ async def get_unlocked_topic(session: AsyncSession, user: User, topic_id: UUID) 
     topic = await session.get(Topic, topic_id)
     if topic is None or topic.owner_id not in (None, user.id):
         raise TopicNotFoundError
-    if not topic.is_free and not await is_premium(session, user):
+    if not topic.is_free and not user.is_premium:
         raise PremiumRequiredError("This topic is part of Ojeada Premium.", code="topic_locked")
     return topic
 

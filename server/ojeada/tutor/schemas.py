@@ -4,11 +4,11 @@ from typing import Annotated
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from pydantic import AfterValidator, AwareDatetime, StringConstraints
+from pydantic import AfterValidator, StringConstraints
 
 from ojeada.accounts.models import User
 from ojeada.clock import get_current_time
-from ojeada.schemas import ApiModel
+from ojeada.schemas import ApiModel, DeviceTime, RequestModel
 from ojeada.tutor.models import ChatRole
 
 MAX_LEARNER_TEXT_LENGTH = 1000
@@ -47,10 +47,10 @@ class Assessment(ApiModel):
     score: int
 
 
-class ActivityRequest(ApiModel):
+class ActivityRequest(RequestModel):
     """A request that can mark a day active. `finishedAt` carries the phone's UTC offset."""
 
-    finished_at: AwareDatetime | None = None
+    finished_at: DeviceTime | None = None
 
     def get_finish_time(self, user: User) -> datetime:
         timezone = ZoneInfo(user.effective_profile.timezone)
@@ -69,7 +69,7 @@ class CorrectionResult(Assessment):
     feedback: str
 
 
-class ChatRequest(ApiModel):
+class ChatRequest(RequestModel):
     """An unused `threadId` starts a new conversation. Without one, the latest continues."""
 
     id: UUID

@@ -3,15 +3,13 @@ from datetime import datetime
 from typing import Annotated, Literal, Self
 from uuid import UUID
 
-from pydantic import AfterValidator, AwareDatetime, Field, StringConstraints, model_validator
+from pydantic import AfterValidator, Field, StringConstraints, model_validator
 
 from ojeada.dictionary.schemas import WordSense
 from ojeada.enums import Article, Gender, NativeLanguage, PartOfSpeech
 from ojeada.photos.schemas import PhotoReference, Position
-from ojeada.schemas import ApiModel
+from ojeada.schemas import ApiModel, DeviceTime, RequestModel
 from ojeada.vocabulary.models import PracticeMode
-
-SUPPORTED_YEARS = range(1970, 3000)
 
 
 def normalize_text(text: str) -> str:
@@ -21,17 +19,10 @@ def normalize_text(text: str) -> str:
     return unicodedata.normalize("NFC", " ".join(text.split()))
 
 
-def validate_year(value: datetime) -> datetime:
-    if value.year not in SUPPORTED_YEARS:
-        raise ValueError(f"year {value.year} is out of range")
-    return value
-
-
 Box = Literal[1, 2, 3, 4, 5]
 Lemma = Annotated[str, StringConstraints(max_length=100), AfterValidator(normalize_text)]
 Translation = Annotated[str, StringConstraints(max_length=300), AfterValidator(normalize_text)]
 Example = Annotated[str, StringConstraints(strip_whitespace=True, max_length=1000)]
-DeviceTime = Annotated[AwareDatetime, AfterValidator(validate_year)]
 
 
 class Word(WordSense):
@@ -55,7 +46,7 @@ class WordPage(ApiModel):
     next_cursor: UUID | None
 
 
-class NewWord(ApiModel):
+class NewWord(RequestModel):
     """`translationLanguage` defaults to the learner's native language, and `createdAt` to now."""
 
     lemma: Lemma
@@ -72,18 +63,18 @@ class NewWord(ApiModel):
     created_at: DeviceTime | None = None
 
 
-class TranslationUpdate(ApiModel):
+class TranslationUpdate(RequestModel):
     translation: Translation
 
 
-class ScheduleUpdate(ApiModel):
+class ScheduleUpdate(RequestModel):
     box: Box
     due_at: DeviceTime
     lapse_count: Annotated[int, Field(ge=0, le=1_000_000)] = 0
     updated_at: DeviceTime
 
 
-class FinishedPractice(ApiModel):
+class FinishedPractice(RequestModel):
     """`finishedAt` carries the learner's UTC offset, which gives the date that becomes active."""
 
     mode: PracticeMode

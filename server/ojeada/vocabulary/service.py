@@ -7,7 +7,6 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ojeada.accounts.models import User
 from ojeada.accounts.service import lock_user
-from ojeada.billing.service import is_premium
 from ojeada.clock import get_current_time
 from ojeada.errors import NotFoundError, PremiumRequiredError
 from ojeada.photos.service import get_readable_photo
@@ -73,7 +72,7 @@ async def find_same_word(session: AsyncSession, user: User, new_word: NewWord) -
 
 
 async def check_saved_word_limit(session: AsyncSession, user: User) -> None:
-    if await is_premium(session, user):
+    if user.is_premium:
         return
     statement = select(func.count()).where(SavedWord.user_id == user.id)
     if (await session.exec(statement)).one() >= FREE_SAVED_WORD_LIMIT:

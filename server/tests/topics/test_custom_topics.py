@@ -5,7 +5,7 @@ from uuid import uuid4
 import pytest
 from sqlmodel import update
 
-from ojeada.billing.models import Entitlement
+from ojeada.accounts.models import Entitlement
 from ojeada.clock import get_current_time
 from tests.pipeline.api import generate_lesson, get_json, post_with_id, upload_photo_id
 from tests.topics.api import generate_topic, get_topic, post_topic

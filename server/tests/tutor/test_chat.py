@@ -184,6 +184,20 @@ async def test_lesson_chat_is_separate_from_the_free_conversation(client, learne
     ]
 
 
+async def test_deleting_the_lesson_during_the_reply_is_a_conflict(client, learner, model, caplog):
+    lesson = await generate_lesson(client, learner)
+    gate = model.hold_requests(CHAT)
+    request = asyncio.create_task(send_chat(client, learner, lessonId=lesson["id"]))
+    await gate.wait_for_requests()
+
+    await client.delete(f"/lessons/{lesson['id']}", headers=learner.headers)
+    gate.open()
+
+    assert (await request).status_code == 409
+    assert "chat_thread_lesson_id_fkey" in caplog.text
+    assert "DETAIL" not in caplog.text
+
+
 async def test_another_learner_cannot_reach_a_conversation(client, learner, premium_learner):
     exchange = (await send_chat(client, learner)).json()
     thread = {"threadId": exchange["threadId"]}
