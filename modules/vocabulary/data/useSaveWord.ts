@@ -18,7 +18,7 @@ export function useSaveWord(): SaveWord {
     if (findSavedWord(words, sense)) return 'saved';
     if (isAtWordLimit(words.length, quota.savedWordLimit)) return 'limit_reached';
 
-    const context = { userId, language: profile.nativeLanguage, now: new Date() };
+    const context = { userId, nativeLanguage: profile.nativeLanguage, now: new Date() };
     await enqueueWrite(wordChange, { kind: 'save', word: createSavedWord(sense, source, context) });
     return 'saved';
   };

@@ -10,15 +10,15 @@ const MAX_EXAMPLE_LENGTH = 300;
 
 interface SaveContext {
   userId: string;
-  language: NativeLanguage;
+  nativeLanguage: NativeLanguage;
   now: Date;
 }
 
 /** Returns a new word, which is in the first box and due at once. */
 export function createSavedWord(
   sense: SourceWord,
-  { photo = null, lessonId }: WordSource,
-  { userId, language, now }: SaveContext,
+  { photo = null, language, lessonId }: WordSource,
+  { userId, nativeLanguage, now }: SaveContext,
 ): SavedWord {
   const { example = '', exampleForm = null, position = null } = sense;
   const keepsExample = example.length <= MAX_EXAMPLE_LENGTH;
@@ -29,7 +29,7 @@ export function createSavedWord(
     article: sense.article,
     gender: sense.gender,
     translation: sense.translation,
-    translationLanguage: language,
+    translationLanguage: sense.translationLanguage ?? language ?? nativeLanguage,
     example: keepsExample ? example : '',
     exampleForm: keepsExample ? exampleForm : null,
     sourceLessonId: lessonId ?? null,

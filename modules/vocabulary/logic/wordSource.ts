@@ -1,4 +1,4 @@
-import type { PhotoReference, Position, WordSense } from '@/lib/api/schema';
+import type { NativeLanguage, PhotoReference, Position, WordSense } from '@/lib/api/schema';
 import { removeAccents } from '@/lib/spanish/normalize';
 import { extractWordForms, toWordForm } from '@/lib/spanish/tokenize';
 
@@ -8,6 +8,8 @@ export type SourceWord = WordSense & {
   /** The word as it is inflected in `example`. */
   exampleForm?: string | null;
   position?: Position | null;
+  /** Takes precedence over `WordSource.language`. */
+  translationLanguage?: NativeLanguage;
 };
 
 /** Where a text or word comes from. A saved word keeps the photo and the lesson. */
@@ -15,6 +17,8 @@ export interface WordSource {
   photo?: PhotoReference | null;
   /** The senses that the photo shows or the topic teaches. They replace the dictionary's. */
   objects?: readonly SourceWord[];
+  /** The language of the translations in `objects`. Defaults to the learner's native language. */
+  language?: NativeLanguage;
   lessonId?: string;
 }
 

@@ -59,6 +59,38 @@ it('saves a word with its sentence, photo, marker and lesson', async () => {
   ]);
 });
 
+describe('a source in an earlier native language', () => {
+  const { translationLanguage, ...frenchCup } = { ...cup, translation: 'tasse' };
+  const source = { objects: [frenchCup], language: 'fr' };
+
+  async function saveTappedWord(form) {
+    fireEvent.press(screen.getByRole('link', { name: form }));
+    fireEvent.press(await screen.findByRole('button', { name: 'Save word' }));
+    await screen.findByText('Saved to your words');
+  }
+
+  it("labels the source's own word with the source's language", async () => {
+    renderText({ source });
+
+    await saveTappedWord('tazas');
+
+    expect(getSavedWords()).toMatchObject([{ translation: 'tasse', translationLanguage: 'fr' }]);
+  });
+
+  it("labels a dictionary word with the learner's native language", async () => {
+    const senses = [{ ...frenchCup, lemma: 'día', translation: 'day' }];
+    queryClient.setQueryData(['dictionary'], {
+      language: 'en',
+      entries: [{ form: 'día', senses }],
+    });
+    renderText({ source });
+
+    await saveTappedWord('día');
+
+    expect(getSavedWords()).toMatchObject([{ translation: 'day', translationLanguage: 'en' }]);
+  });
+});
+
 it('has no tappable word where that would reveal an answer', () => {
   renderText({ isTappable: false });
 
