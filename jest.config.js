@@ -8,7 +8,6 @@ const ES_MODULE_PACKAGES = [
   '@react-native',
   'expo',
   '@expo',
-  '@shopify/flash-list',
   'standard-navigation',
   'uuid',
 ];
