@@ -57,7 +57,6 @@ export function ConversationStep(props: StepProps & { onFinish: () => void }): R
           {header}
           {!isKeyboardOpen && (
             <View style={styles.heading}>
-              {' '}
               <StepHeading
                 step={CONVERSATION_STEP}
                 title={
