@@ -7,6 +7,7 @@ from ojeada.enums import Level
 from ojeada.lessons.tasks import GAP_FILL_TASK, READING_TASK, SPEAKING_TASK
 from ojeada.photos.tasks import PHOTO_ANALYSIS_TASK
 from ojeada.teaching.learner import LearnerContext, LearnerInput
+from ojeada.topics.tasks import TOPIC_TASKS
 from ojeada.tutor.tasks import CHAT_TASK, CORRECTION_TASK, TURN_TASK
 
 TEACHING_TASKS = [
@@ -17,6 +18,7 @@ TEACHING_TASKS = [
     CORRECTION_TASK,
     TURN_TASK,
     CHAT_TASK,
+    *TOPIC_TASKS,
 ]
 ALL_TASKS = [*TEACHING_TASKS, DICTIONARY_TASK, TRANSLATION_TASK]
 
@@ -46,7 +48,7 @@ def test_schema_follows_the_rules_of_strict_mode(task):
 
 @pytest.mark.parametrize("task", ALL_TASKS, ids=lambda task: task.name)
 def test_prompt_explains_every_text_field_of_the_answer(task):
-    self_explanatory_fields = {"x", "y", "part_of_speech", "entries", "question"}
+    self_explanatory_fields = {"x", "y", "entries", "question"}
     field_names = {name for schema in list_object_schemas(task) for name in schema["properties"]}
 
     quoted_names = set(re.findall(r"(?<=[`.])\w+(?=[`.])", render_prompt(task)))
