@@ -6,6 +6,8 @@ from email.message import EmailMessage
 from email.utils import formatdate, make_msgid
 from typing import Protocol
 
+from email_validator import validate_email
+
 from ojeada.settings import Settings
 
 SMTP_TIMEOUT_SECONDS = 20
@@ -18,6 +20,11 @@ class Mail:
     to: str
     subject: str
     body: str
+
+
+def encode_address(address: str) -> str:
+    """Return `address` with its domain in Punycode, so that delivery does not need SMTPUTF8."""
+    return validate_email(address, check_deliverability=False).ascii_email or address
 
 
 class MailSender(Protocol):
@@ -48,11 +55,12 @@ class SmtpMailSender:
     def build_message(self, mail: Mail) -> EmailMessage:
         message = EmailMessage()
         message["From"] = self.settings.mail_from
-        message["To"] = mail.to
+        message["To"] = encode_address(mail.to)
         message["Subject"] = mail.subject
         message["Date"] = formatdate(usegmt=True)
         message["Message-ID"] = make_msgid(domain=message["From"].addresses[0].domain)
-        message.set_content(mail.body)
+        # The default, 8bit, is valid only on a server that has negotiated 8BITMIME.
+        message.set_content(mail.body, cte="quoted-printable")
         return message
 
 

@@ -56,7 +56,7 @@ class Settings(DatabaseSettings, ModelSettings):
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr = SecretStr("")
-    mail_from: str = "Ojeada <no-reply@localhost>"
+    mail_from: str = Field(default="Ojeada <no-reply@localhost>", pattern=r"\w@\w")
 
     sign_ups_per_hour: int = Field(default=30, gt=0)
     admin_requires_https: bool = True

@@ -1,4 +1,5 @@
 import smtplib
+from dataclasses import replace
 from unittest.mock import create_autospec
 
 import pytest
@@ -31,3 +32,11 @@ def test_message_keeps_non_ascii_text(settings, connection):
     message = connection.send_message.call_args.args[0]
     assert (message["To"], message["Subject"]) == (MAIL.to, MAIL.subject)
     assert message.get_content() == "¡Hola!\n"
+
+
+def test_message_to_an_internationalized_domain_is_ascii(settings, connection):
+    SmtpMailSender(settings).send(replace(MAIL, to="ana@piñata.example.com"))
+
+    message = connection.send_message.call_args.args[0]
+    assert message["To"] == "ana@xn--piata-pta.example.com"
+    assert message.as_bytes().isascii()
