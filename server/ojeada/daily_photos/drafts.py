@@ -6,7 +6,7 @@ from dataclasses import dataclass, field
 from ojeada.daily_photos.geometry import Point, find_marker_positions, is_tappable
 from ojeada.daily_photos.labels import (
     LabelError,
-    normalize_text,
+    normalize_field,
     parse_english_label,
     parse_spanish_label,
 )
@@ -109,7 +109,7 @@ def build_tagged_objects(objects: list[DraftObject]) -> list[TaggedObject]:
 def validate_draft(draft: Draft) -> ValidDraft:
     """Return the normalized content, or raise DraftError with every invalid field. CPU-bound."""
     errors = find_object_errors(draft.objects)
-    title = normalize_text(draft.title)
+    title = normalize_field(draft.title)
     if not 0 < len(title) <= MAX_TITLE_LENGTH:
         errors["title"] = f"Give the photo a Spanish title of up to {MAX_TITLE_LENGTH} characters."
     parsed_date = parse_date(draft.date)

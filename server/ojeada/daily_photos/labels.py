@@ -1,10 +1,10 @@
 """Normalizes the labels that operators type. LabelError messages are shown to the operator."""
 
 import re
-import unicodedata
 from dataclasses import dataclass
 
 from ojeada.enums import Article, Gender
+from ojeada.text import normalize_line
 
 MAX_LABEL_LENGTH = 40
 
@@ -18,17 +18,19 @@ DEFINITE_ARTICLES = {article.value: article for article in Article} | {
     "unas": Article.LAS,
 }
 
-# Feminine nouns that take "el" in the singular, because they start with a stressed "a".
-STRESSED_A_NOUN = re.compile(
-    "agua|águila|ala|alba|alga|alma|ancla|ánfora|arca|área|arma|arpa|asa|asta|aula|ave"
-    "|haba|hacha|hada|hambre|haya"
-)
+# Feminine nouns that take "el" in the singular, because they start with a stressed "a": those
+# ending in "a" with a written accent (águila) or two syllables (agua, aula), and two others.
+STRESSED_A_NOUN = re.compile("h?á.+a|h?au?[^aeiouáéíóú]+[iu]?a|ave|hambre")
 
 # The first match decides. None marks endings of both genders, for which the operator must choose.
 ARTICLE_RULES = (
     (re.compile("mano|foto|moto|cama|rama|pluma|espuma|paloma|crema|goma"), Article.LA),
-    (re.compile("día|mapa|planeta|tranvía|gorila|koala|panda|yoga|tequila|vodka"), Article.EL),
-    (re.compile("radio|modelo|cometa|cura|guía|policía|papa|.*(ma|ista|uta|atleta)"), None),
+    (
+        re.compile("(medio)?día|mapa|planeta|tranvía|gorila|koala|panda|yoga|tequila|vodka"),
+        Article.EL,
+    ),
+    (re.compile("radio|modelo|cometa|cura|guía|policía|papa|poeta|pirata|guardia"), None),
+    (re.compile("guarda.+|.*(ma|ista|uta|atleta)"), None),
     (re.compile(".*(a|ción|sión|dad|tad)"), Article.LA),
     (re.compile(".*(o|aje|dor)"), Article.EL),
 )
@@ -49,14 +51,13 @@ class Noun:
         return f"{self.article} {self.lemma}"
 
 
-def normalize_text(text: str) -> str:
-    """Compose accents, drop control and zero-width characters, and collapse whitespace."""
-    visible_text = "".join(char for char in text if char.isprintable() or char.isspace())
-    return " ".join(unicodedata.normalize("NFC", visible_text).split())
+def normalize_field(text: str) -> str:
+    """Return `text` as one line. Drops control characters, which form fields do not reject."""
+    return normalize_line("".join(char for char in text if char.isprintable() or char.isspace()))
 
 
 def normalize_label(text: str) -> str:
-    return normalize_text(text).lower().strip(' .,;:¡!¿?"“”')
+    return normalize_field(text).lower().strip(' .,;:¡!¿?"“”')
 
 
 def check_name_length(name: str, language: str) -> None:

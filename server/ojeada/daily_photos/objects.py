@@ -1,6 +1,9 @@
 """Presents an operator's tagged objects as word senses in a learner's language."""
 
+import asyncio
 import logging
+
+from fastapi import BackgroundTasks
 
 from ojeada.accounts.models import User
 from ojeada.context import AppContext
@@ -13,6 +16,9 @@ from ojeada.enums import Article, NativeLanguage, PartOfSpeech
 from ojeada.llm.errors import ModelError
 from ojeada.photos.schemas import Position
 from ojeada.rate_limits.service import RateLimitError
+
+# Shorter than the model's deadline, because Home waits for the response.
+TRANSLATION_TIMEOUT_SECONDS = 10
 
 logger = logging.getLogger(__name__)
 
@@ -32,18 +38,36 @@ def build_daily_object(tagged: TaggedObject, translation: str) -> DailyObject:
     )
 
 
-async def translate_objects(
+async def translate_labels(
     context: AppContext, user: User, objects: list[TaggedObject]
-) -> tuple[NativeLanguage, list[DailyObject]]:
-    """Return the objects and their language, which is English if the translation fails."""
+) -> list[str] | None:
+    """Return the labels in the native language of `user`, or None if the translation fails."""
     language = user.effective_profile.native_language
     sources = [
         TranslationSource(english=tagged["labelEn"], spanish=tagged["labelEs"])
         for tagged in objects
     ]
     try:
-        translations = await translate_texts(context, user, sources, language)
+        return await translate_texts(context, user, sources, language)
     except (ModelError, RateLimitError) as error:
         logger.warning("Translating daily labels into %s failed: %s", language, error.code)
-        language, translations = NativeLanguage.ENGLISH, [source.english for source in sources]
-    return language, list(map(build_daily_object, objects, translations))
+        return None
+
+
+async def translate_objects(
+    context: AppContext, user: User, objects: list[TaggedObject], background_tasks: BackgroundTasks
+) -> tuple[NativeLanguage, list[DailyObject]]:
+    """Return the objects and their language, which is English if the translation fails.
+
+    After a timeout the translation runs again in `background_tasks`, to fill the shared cache.
+    """
+    try:
+        async with asyncio.timeout(TRANSLATION_TIMEOUT_SECONDS):
+            labels = await translate_labels(context, user, objects)
+    except TimeoutError:
+        background_tasks.add_task(translate_labels, context, user, objects)
+        labels = None
+    language = user.effective_profile.native_language
+    if labels is None:
+        language, labels = NativeLanguage.ENGLISH, [tagged["labelEn"] for tagged in objects]
+    return language, list(map(build_daily_object, objects, labels))

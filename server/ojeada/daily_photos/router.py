@@ -1,4 +1,4 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, BackgroundTasks
 
 from ojeada.accounts.dependencies import CurrentUser
 from ojeada.context import Context, DatabaseSession
@@ -13,7 +13,7 @@ router = APIRouter(tags=["daily photo"])
 
 @router.get("/daily-photo")
 async def get_daily_photo(
-    context: Context, session: DatabaseSession, user: CurrentUser
+    context: Context, session: DatabaseSession, user: CurrentUser, background_tasks: BackgroundTasks
 ) -> DailyPhotoDetail | None:
     """The photo of the learner's local date, else the latest earlier one, else null."""
     daily_photo = await find_current_daily_photo(session, user.local_date)
@@ -23,7 +23,9 @@ async def get_daily_photo(
     correction = await find_daily_correction(session, user.id, daily_photo.id)
     # Releases the connection before the translation, which may call the model.
     await session.commit()
-    language, objects = await translate_objects(context, user, daily_photo.objects)
+    language, objects = await translate_objects(
+        context, user, daily_photo.objects, background_tasks
+    )
     return DailyPhotoDetail(
         id=daily_photo.id,
         date=daily_photo.date,

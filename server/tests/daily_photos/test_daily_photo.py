@@ -1,8 +1,10 @@
+import asyncio
 from datetime import UTC, date, datetime
 
 import pytest
 
 from dev.seed.daily_photos import seed_daily_photos
+from ojeada.daily_photos import objects
 from ojeada.daily_photos.drafts import Draft, DraftObject, validate_draft
 from ojeada.daily_photos.publishing import list_publications, publish_photo, store_upload
 from ojeada.dictionary.tasks import TRANSLATION_TASK
@@ -133,6 +135,24 @@ async def test_failed_translation_falls_back_to_english(client, model, create_le
     daily_photo = await get_daily_photo(client, await create_learner(native_language="fr"))
 
     assert (daily_photo["language"], daily_photo["objects"][0]["translation"]) == ("en", "cup")
+
+
+async def test_slow_translation_gives_english_first_and_is_cached_for_later(
+    client, model, create_learner, publish_on, monkeypatch
+):
+    await publish_on("2026-06-10")
+    learner = await create_learner(native_language="fr")
+    gate = model.hold_requests(TRANSLATION_TASK.name)
+    monkeypatch.setattr(objects, "TRANSLATION_TIMEOUT_SECONDS", 0)
+    first_request = asyncio.create_task(get_daily_photo(client, learner))
+    await gate.wait_for_requests()
+
+    gate.open()
+    first_language = (await first_request)["language"]
+    monkeypatch.undo()
+
+    assert (first_language, (await get_daily_photo(client, learner))["language"]) == ("en", "fr")
+    assert model.count_requests(TRANSLATION_TASK.name) == 1
 
 
 async def test_seed_fills_the_coming_dates_without_overwriting(context, session, publish_on):

@@ -1,5 +1,5 @@
 import pytest
-from hypothesis import given
+from hypothesis import given, reject
 from hypothesis import strategies as st
 
 from ojeada.daily_photos.labels import LabelError, parse_english_label, parse_spanish_label
@@ -20,6 +20,13 @@ from ojeada.daily_photos.labels import LabelError, parse_english_label, parse_sp
         ("el cometa", "el cometa", "masculine"),
         ("el agua", "el agua", "feminine"),
         ("una águila", "el águila", "feminine"),
+        ("aspa", "el aspa", "feminine"),
+        ("el aula", "el aula", "feminine"),
+        ("las alas", "las alas", "feminine"),
+        ("araña", "la araña", "feminine"),
+        ("harina", "la harina", "feminine"),
+        ("el árbol", "el árbol", "masculine"),
+        ("mediodía", "el mediodía", "masculine"),
     ],
 )
 def test_spanish_label_is_normalized(typed, expected_label, expected_gender):
@@ -28,7 +35,9 @@ def test_spanish_label_is_normalized(typed, expected_label, expected_gender):
     assert (noun.label, noun.gender) == (expected_label, expected_gender)
 
 
-@pytest.mark.parametrize("typed", ["puente", "flor", "gafas", "sofá", "problema", "turista"])
+@pytest.mark.parametrize(
+    "typed", ["puente", "flor", "gafas", "sofá", "problema", "guardarropa", "turista"]
+)
 def test_noun_with_an_ambiguous_ending_needs_its_article(typed):
     with pytest.raises(LabelError, match="Add the article"):
         parse_spanish_label(typed)
@@ -49,7 +58,7 @@ def test_normalized_label_parses_to_the_same_noun(article, text):
     try:
         noun = parse_spanish_label(article + text)
     except LabelError:
-        return
+        reject()
 
     assert parse_spanish_label(noun.label) == noun
 
