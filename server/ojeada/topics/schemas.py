@@ -1,4 +1,3 @@
-import unicodedata
 from typing import Annotated, Literal
 from uuid import UUID
 
@@ -8,14 +7,13 @@ from ojeada.dictionary.schemas import WordSense
 from ojeada.enums import NativeLanguage
 from ojeada.photos.schemas import PhotoObject, PhotoReference
 from ojeada.schemas import ApiModel, RequestModel
+from ojeada.text import normalize_line
 from ojeada.topics.models import TopicStatus
 
 
 def _normalize_text(value: object) -> object:
-    """Compose accents and collapse whitespace, so that length limits count visible characters."""
-    if not isinstance(value, str):
-        return value
-    return " ".join(unicodedata.normalize("NFC", value).split())
+    """Runs before the length check, so that the limits count visible characters."""
+    return normalize_line(value) if isinstance(value, str) else value
 
 
 def _replace_empty_with_none(text: str) -> str | None:

@@ -1,3 +1,4 @@
+import asyncio
 import hashlib
 from pathlib import Path
 
@@ -5,7 +6,8 @@ from sqlmodel import func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ojeada.context import AppContext
-from ojeada.photos.images import normalize_image_in_thread
+from ojeada.media import write_file_atomically
+from ojeada.photos.images import normalize_image, normalize_image_in_thread
 from ojeada.photos.models import Photo, PhotoKind
 from ojeada.photos.service import store_photo
 from ojeada.topics.built_in import BuiltInTopic, load_built_in_topics
@@ -44,13 +46,19 @@ async def _install_photo(
     source_hash = hashlib.sha256(analysis.model_dump_json().encode() + built_in.jpeg).hexdigest()
     statement = select(Photo).join(Topic).where(Topic.id == built_in.id)
     photo = (await session.exec(statement.where(Photo.upload_hash == source_hash))).first()
-    if photo and (media_directory / photo.storage_key).exists():
-        return photo
-    return await store_photo(
-        session,
-        media_directory,
-        await normalize_image_in_thread(built_in.jpeg),
-        kind=PhotoKind.TOPIC,
-        analysis=analysis,
-        upload_hash=source_hash,
-    )
+    if photo is None:
+        return await store_photo(
+            session,
+            media_directory,
+            await normalize_image_in_thread(built_in.jpeg),
+            kind=PhotoKind.TOPIC,
+            analysis=analysis,
+            upload_hash=source_hash,
+        )
+    await asyncio.to_thread(_restore_missing_file, media_directory / photo.storage_key, built_in)
+    return photo
+
+
+def _restore_missing_file(path: Path, built_in: BuiltInTopic) -> None:
+    if not path.exists():
+        write_file_atomically(path, normalize_image(built_in.jpeg).jpeg)

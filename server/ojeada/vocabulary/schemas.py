@@ -1,4 +1,3 @@
-import unicodedata
 from datetime import datetime
 from typing import Annotated, Literal, Self
 from uuid import UUID
@@ -9,20 +8,22 @@ from ojeada.dictionary.schemas import WordSense
 from ojeada.enums import Article, Gender, NativeLanguage, PartOfSpeech
 from ojeada.photos.schemas import PhotoReference, Position
 from ojeada.schemas import ApiModel, DeviceTime, RequestModel
+from ojeada.text import normalize_characters, normalize_line
 from ojeada.vocabulary.models import PracticeMode
 
 
-def normalize_text(text: str) -> str:
-    """Return `text` in NFC with single spaces, or raise ValueError if it is blank."""
-    if not text.strip():
-        raise ValueError("must not be blank")
-    return unicodedata.normalize("NFC", " ".join(text.split()))
+def normalize_required_line(text: str) -> str:
+    if line := normalize_line(text):
+        return line
+    raise ValueError("must not be blank")
 
 
 Box = Literal[1, 2, 3, 4, 5]
-Lemma = Annotated[str, StringConstraints(max_length=100), AfterValidator(normalize_text)]
-Translation = Annotated[str, StringConstraints(max_length=300), AfterValidator(normalize_text)]
-Example = Annotated[str, StringConstraints(strip_whitespace=True, max_length=1000)]
+Lemma = Annotated[str, StringConstraints(max_length=100), AfterValidator(normalize_required_line)]
+Translation = Annotated[
+    str, StringConstraints(max_length=300), AfterValidator(normalize_required_line)
+]
+Example = Annotated[str, StringConstraints(max_length=1000), AfterValidator(normalize_characters)]
 
 
 class Word(WordSense):

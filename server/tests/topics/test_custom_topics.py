@@ -14,6 +14,12 @@ from tests.topics.outputs import build_words
 WORDS = "TopicWordsOutput"
 
 
+async def expire_entitlements(session):
+    yesterday = get_current_time() - timedelta(days=1)
+    await session.exec(update(Entitlement).values(expires_at=yesterday))
+    await session.commit()
+
+
 async def test_created_topic_is_generating_and_then_ready(client, premium_learner):
     created = (await post_topic(client, premium_learner)).json()
 
@@ -42,6 +48,7 @@ async def test_free_learner_cannot_create_a_topic(client, learner):
     [
         {"title": "ab"},
         {"title": "  ab \n "},
+        {"title": "\u200b" * 3},
         {"title": "a" * 41},
         {"title": "ab\x00c"},
         {"title": 123},
@@ -134,17 +141,21 @@ async def test_another_learner_cannot_delete_a_topic(client, premium_learner, le
     assert await get_topic(client, premium_learner, topic["id"]) == topic
 
 
-async def test_topic_is_locked_but_deletable_after_premium_expires(
-    client, session, premium_learner
-):
-    path = f"/topics/{(await generate_topic(client, premium_learner))['id']}"
-    await session.exec(update(Entitlement).values(expires_at=get_current_time() - timedelta(1)))
-    await session.commit()
+async def test_topic_is_locked_after_premium_expires(client, session, premium_learner):
+    topic = await generate_topic(client, premium_learner)
+    await expire_entitlements(session)
 
-    read_response = await client.get(path, headers=premium_learner.headers)
-    await client.delete(path, headers=premium_learner.headers)
+    response = await client.get(f"/topics/{topic['id']}", headers=premium_learner.headers)
 
-    assert read_response.status_code == 402
+    assert response.status_code == 402
+
+
+async def test_topic_can_be_deleted_after_premium_expires(client, session, premium_learner):
+    topic = await generate_topic(client, premium_learner)
+    await expire_entitlements(session)
+
+    await client.delete(f"/topics/{topic['id']}", headers=premium_learner.headers)
+
     assert await get_json(client, premium_learner, "/topics") == []
 
 

@@ -39,13 +39,13 @@ async def test_restart_applies_edited_content_and_keeps_the_photo(
     assert updated["photo"] == original["photo"]
 
 
-async def test_restart_stores_photos_again_after_the_media_directory_is_lost(
+async def test_restart_restores_a_missing_photo_file_under_the_same_id(
     context, client, learner, topic_ids
 ):
+    topic = await get_json(client, learner, f"/topics/{topic_ids['Food']}")
     shutil.rmtree(context.settings.media_directory)
 
     await install_built_in_topics(context)
 
-    topic = await get_json(client, learner, f"/topics/{topic_ids['Food']}")
     response = await client.get(f"/photos/{topic['photo']['id']}", headers=learner.headers)
     assert response.status_code == 200

@@ -42,7 +42,9 @@ async def test_ten_concurrent_saves_onto_49_words_leave_50(
 ):
     await insert_words(learner, 49)
 
-    responses = await asyncio.gather(*(save_word(learner, lemma=f"mesa {i}") for i in range(10)))
+    responses = await asyncio.gather(
+        *(save_word(learner, lemma=f"mesa {index}") for index in range(10))
+    )
 
     assert sorted(response.status_code for response in responses) == [200] + [402] * 9
     assert len(await list_words(learner)) == 50
@@ -54,7 +56,9 @@ async def test_saving_a_word_again_succeeds_at_the_limit(learner, insert_words, 
     assert (await save_word(learner, lemma="palabra 7")).status_code == 200
 
 
-async def test_deleting_a_word_frees_a_slot(client, learner, insert_words, save_word, list_words):
+async def test_save_succeeds_after_a_deletion_at_the_limit(
+    client, learner, insert_words, save_word, list_words
+):
     await insert_words(learner, 50)
     word_id = (await list_words(learner))[0]["id"]
 

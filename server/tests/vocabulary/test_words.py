@@ -47,11 +47,17 @@ async def test_saving_the_same_id_again_changes_nothing(learner, save_word):
     assert response.json() == word
 
 
-@pytest.mark.parametrize("lemma", ["árbol", " ÁRBOL ", "a\u0301rbol"])
+@pytest.mark.parametrize("lemma", ["árbol", " ÁRBOL ", "a\u0301rbol", "árbol\u200b"])
 async def test_same_lemma_under_another_id_returns_the_stored_word(learner, save_word, lemma):
     word = (await save_word(learner, lemma="árbol")).json()
 
     assert (await save_word(learner, lemma=lemma)).json() == word
+
+
+async def test_example_contains_its_form_whatever_the_unicode_composition(learner, save_word):
+    response = await save_word(learner, example="Hay a\u0301rboles.", exampleForm="a\u0301rboles")
+
+    assert response.json()["exampleForm"] in response.json()["example"]
 
 
 async def test_concurrent_saves_of_one_lemma_leave_one_word(learner, save_word, list_words):
@@ -87,7 +93,7 @@ async def test_another_learners_photo_is_left_out(learner, create_learner, inser
     assert (word["photo"], word["position"]) == (None, None)
 
 
-async def test_save_outlives_its_photo_and_lesson(learner, save_word):
+async def test_save_succeeds_after_its_photo_and_lesson_are_deleted(learner, save_word):
     response = await save_word(learner, photoId=str(uuid4()), sourceLessonId=str(uuid4()))
 
     assert response.status_code == 200
@@ -97,6 +103,7 @@ async def test_save_outlives_its_photo_and_lesson(learner, save_word):
     "fields",
     [
         {"lemma": "  "},
+        {"lemma": "\u200b"},
         {"lemma": "a" * 101},
         {"translation": ""},
         {"example": "a\x00"},
