@@ -44,7 +44,7 @@ async def require_operator(request: Request, session: DatabaseSession) -> None:
     operator = await find_session_operator(session, UUID(session_id)) if session_id else None
     if operator is None:
         raise UnauthorizedError
-    request.state.operator = operator.email
+    request.state.operator_email = operator.email
 
 
 @router.get("/sign-in")

@@ -35,7 +35,8 @@ def create_operator(
         credentials = SignUpRequest(email=email, password=password)
     except ValidationError as error:
         detail = error.errors()[0]
-        raise typer.BadParameter(detail["msg"], param_hint=str(detail["loc"][0])) from None
+        message = detail["msg"].removeprefix("Value error, ")
+        raise typer.BadParameter(message, param_hint=str(detail["loc"][0])) from None
     asyncio.run(store_operator(credentials))
     typer.echo(f"{credentials.email} can sign in at /admin.")
 

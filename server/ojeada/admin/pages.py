@@ -47,7 +47,7 @@ def render_page(
     common_values = {
         "csrf_token": request.session.setdefault("csrf_token", secrets.token_urlsafe(32)),
         "notice": request.session.pop("notice", None),
-        "operator": getattr(request.state, "operator", None),
+        "operator_email": getattr(request.state, "operator_email", None),
     }
     return templates.TemplateResponse(
         request, template_name, common_values | values, status_code, PAGE_HEADERS

@@ -28,16 +28,16 @@ def redirect_to_schedule(request: Request, shown_date: date, notice: str) -> Res
 async def show_schedule(request: Request, session: DatabaseSession, start: str = "") -> Response:
     today = get_current_time().date()
     dates = list_page_dates(parse_date(start) or today)
-    coming_dates = list_page_dates(today)
-    coming_publications = await list_publications(session, today, coming_dates[-1])
+    upcoming_dates = list_page_dates(today)
+    upcoming_publications = await list_publications(session, today, upcoming_dates[-1])
     return render_page(
         request,
         "schedule.html",
         today=today,
         dates=dates,
         publications=await list_publications(session, dates[0], dates[-1]),
-        coming_dates=coming_dates,
-        free_dates=[day for day in coming_dates if day not in coming_publications],
+        upcoming_dates=upcoming_dates,
+        unscheduled_dates=[day for day in upcoming_dates if day not in upcoming_publications],
         previous_start=dates[0] - timedelta(days=PAGE_DAY_COUNT),
         next_start=dates[0] + timedelta(days=PAGE_DAY_COUNT),
     )

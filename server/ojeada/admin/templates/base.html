@@ -15,10 +15,10 @@
         <img src="{{ admin_path }}/static/mark.svg" alt="" width="32" height="32">
         Ojeada <span class="badge">Admin</span>
       </a>
-      {% if operator %}
+      {% if operator_email %}
       <form class="row" method="post" action="{{ admin_path }}/sign-out">
         <input type="hidden" name="csrf_token" value="{{ csrf_token }}">
-        <span class="operator-email muted">{{ operator }}</span>
+        <span class="operator-email muted">{{ operator_email }}</span>
         <button class="button quiet">Sign out</button>
       </form>
       {% endif %}

@@ -5,21 +5,21 @@
 <section class="hero summary">
   <div class="stack">
     <h1>Photo of the Day</h1>
-    {% if free_dates %}
+    {% if unscheduled_dates %}
     <p>
-      {{ free_dates | length }} of the next {{ coming_dates | length }} days
-      {{ "has" if free_dates | length == 1 else "have" }} no photo.
-      The first is {{ free_dates[0] | long_date }}.
+      {{ unscheduled_dates | length }} of the next {{ upcoming_dates | length }} days
+      {{ "has" if unscheduled_dates | length == 1 else "have" }} no photo.
+      The first is {{ unscheduled_dates[0] | long_date }}.
     </p>
     {% else %}
-    <p>The next {{ coming_dates | length }} days all have a photo. ¡Buen trabajo!</p>
+    <p>The next {{ upcoming_dates | length }} days all have a photo. ¡Buen trabajo!</p>
     {% endif %}
     <div class="coverage" aria-hidden="true">
-      {% for day in coming_dates %}<span {% if day not in free_dates %}class="filled"{% endif %}></span>{% endfor %}
+      {% for day in upcoming_dates %}<span {% if day not in unscheduled_dates %}class="filled"{% endif %}></span>{% endfor %}
     </div>
   </div>
-  {% if free_dates %}
-  <a class="button inverse" href="{{ admin_path }}/photos/new?date={{ free_dates[0] }}">Add the next photo</a>
+  {% if unscheduled_dates %}
+  <a class="button inverse" href="{{ admin_path }}/photos/new?date={{ unscheduled_dates[0] }}">Add the next photo</a>
   {% endif %}
 </section>
 
