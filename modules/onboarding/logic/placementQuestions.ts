@@ -41,13 +41,13 @@ export const PLACEMENT_QUESTIONS: PlacementQuestion[] = [
     'sabría',
   ]),
   createQuestion('B2', 'Me habla como si yo _ un niño.', 'fuera', ['sea', 'seré', 'sería']),
-  createQuestion('C1', 'Nadie la avisó; de ahí que no _ a la reunión.', 'asistiera', [
-    'asistir',
-    'asistiendo',
-    'asistiría',
+  createQuestion('C1', 'De _ el billete antes, habría pagado la mitad.', 'haber comprado', [
+    'había comprado',
+    'habría comprado',
+    'hubiera comprado',
   ]),
   createQuestion('C2', 'Firmó el contrato a _ de que saldría perdiendo.', 'sabiendas', [
-    'expensas',
+    'ciegas',
     'hurtadillas',
     'tientas',
   ]),
