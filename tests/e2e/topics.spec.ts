@@ -1,3 +1,4 @@
+import { fetchMe } from './support/account';
 import { getFakeCalls, goOffline, openApp } from './support/app';
 import { expect, test } from './support/fixtures';
 import { createLearner } from './support/learners';
@@ -29,7 +30,7 @@ test('a failed topic is written after a retry @model-switch', async ({ page, set
   await openApp(page, { learner: await createLearner({ tier: 'premium' }), path: '/topics' });
   await setModel({ mode: 'error' });
   await submitTopic(page, 'Cooking at home');
-  await expect(page.getByText('This topic wasn’t written')).toBeVisible();
+  await expect(page.getByText("We couldn't write this topic")).toBeVisible();
 
   await setModel({ mode: 'normal' });
   await getButton(page, 'Try again').click();
@@ -127,6 +128,26 @@ test('a learner whose native language is French sees French meanings', async ({ 
   await openTopic(page, 'Food');
 
   await expect(page.getByText('fromage', { exact: true })).toBeVisible();
+});
+
+test("a custom topic's words keep their language after a change of native language", async ({
+  page,
+}) => {
+  const learner = await createLearner({ tier: 'premium', nativeLanguage: 'en' });
+  await openApp(page, { learner, path: '/topics' });
+  await submitTopic(page, 'Cooking at home');
+  await expect(getButton(page, 'Start a lesson')).toBeVisible();
+  const { profile } = await fetchMe(learner);
+  await learner.api.PUT('/me/profile', { body: { ...profile, nativeLanguage: 'fr' } });
+  await page.goto('/settings');
+  await expect(page.getByRole('button', { name: 'French' })).toBeVisible();
+  await page.goBack();
+
+  await getButton(page, 'Practise these words').click();
+
+  await expect
+    .poll(async () => (await learner.api.GET('/words')).data?.items[0]?.translationLanguage)
+    .toBe('en');
 });
 
 test('an opened topic can be read offline after a restart', async ({ page }) => {

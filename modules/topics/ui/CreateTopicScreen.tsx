@@ -79,7 +79,7 @@ export function CreateTopicScreen(): ReactElement {
       <TextField
         ref={titleInput}
         label="Title"
-        placeholder="Cooking at home"
+        placeholder="Type your own, or pick one"
         value={draft.title}
         onChangeText={(title) => setDraft({ ...draft, title })}
         hint={`${countCharacters(draft.title)} of ${MAX_TITLE_LENGTH} characters`}
@@ -88,6 +88,13 @@ export function CreateTopicScreen(): ReactElement {
         submitBehavior="submit"
         onSubmitEditing={() => descriptionInput.current?.focus()}
       />
+      {draft.title === '' && (
+        <View role="group" aria-label="Suggested titles" style={styles.suggestions}>
+          {SUGGESTED_TITLES.map((title) => (
+            <Chip key={title} label={title} onPress={() => setDraft({ ...draft, title })} />
+          ))}
+        </View>
+      )}
       <TextField
         ref={descriptionInput}
         label="Description (optional)"
@@ -98,16 +105,6 @@ export function CreateTopicScreen(): ReactElement {
         multiline
         style={styles.description}
       />
-      {draft.title === '' && (
-        <View>
-          <AppText variant="label">Need an idea?</AppText>
-          <View style={styles.suggestions}>
-            {SUGGESTED_TITLES.map((title) => (
-              <Chip key={title} label={title} onPress={() => setDraft({ ...draft, title })} />
-            ))}
-          </View>
-        </View>
-      )}
     </Screen>
   );
 }
@@ -119,6 +116,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: spacing.sm,
-    marginTop: spacing.xs,
+    marginTop: -spacing.sm,
   },
 });

@@ -12,10 +12,16 @@ import { openPaywall } from '@/modules/billing/ui/openPaywall';
 import { openPractice } from '@/modules/practice/ui/openPractice';
 import { useSavedWords } from '@/modules/vocabulary/data/useSavedWords';
 import { useSaveWord } from '@/modules/vocabulary/data/useSaveWord';
+import type { WordSource } from '@/modules/vocabulary/logic/wordSource';
 
 import { planPractice, type PracticePlan } from '../logic/practicePlan';
 
-export function PractiseWordsButton({ words }: { words: TopicWord[] }): ReactElement {
+interface PractiseWordsButtonProps {
+  words: TopicWord[];
+  source: WordSource;
+}
+
+export function PractiseWordsButton({ words, source }: PractiseWordsButtonProps): ReactElement {
   const me = useMe();
   const { words: savedWords, error, refetch } = useSavedWords();
   const saveWord = useSaveWord();
@@ -23,7 +29,7 @@ export function PractiseWordsButton({ words }: { words: TopicWord[] }): ReactEle
 
   async function startPractice(): Promise<void> {
     if (plan.wordIds.length === 0) return openPaywall('words');
-    await Promise.all(plan.wordsToSave.map((word) => saveWord(word)));
+    await Promise.all(plan.wordsToSave.map((word) => saveWord(word, source)));
     openPractice({ wordIds: plan.wordIds });
   }
 

@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { router, useFocusEffect } from 'expo-router';
+import { type ReactElement, useCallback, useRef } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -18,11 +18,25 @@ export function StartLessonFooter({ topic }: { topic: TopicSummary }): ReactElem
   const createLesson = useCreateLesson();
   const hint = getHint(topic, remainingLessonCount);
 
+  // A second tap during the screen transition must not create a second lesson.
+  const hasCreatedLesson = useRef(false);
+  useFocusEffect(
+    useCallback(() => {
+      hasCreatedLesson.current = false;
+    }, []),
+  );
+
+  function openNewLesson(): void {
+    if (hasCreatedLesson.current) return;
+    hasCreatedLesson.current = true;
+    openLesson(createLesson({ topicId: topic.id }));
+  }
+
   function startLesson(): void {
     if (remainingLessonCount === 0) openPaywall('lesson');
     else if (!isOnline) showToast({ message: "You're offline. A new lesson needs a connection." });
-    else if (topic.isCustom) router.push({ pathname: '/snap', params: { topicId: topic.id } });
-    else openLesson(createLesson({ topicId: topic.id }));
+    else if (topic.isCustom) router.navigate({ pathname: '/snap', params: { topicId: topic.id } });
+    else openNewLesson();
   }
 
   return (

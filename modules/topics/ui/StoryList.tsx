@@ -25,7 +25,7 @@ export function StoryList({ topicId, stories }: StoryListProps): ReactElement {
       {stories.map(({ level, title }) => (
         <Touchable
           key={level}
-          onPress={() => router.push({ pathname: '/story', params: { topicId, level } })}
+          onPress={() => router.navigate({ pathname: '/story', params: { topicId, level } })}
         >
           <Card style={styles.card}>
             <IconTile icon="headset" tone={level === learnerLevel ? 'primary' : 'info'} size={56} />

@@ -13,6 +13,7 @@ import { SpanishText } from '@/modules/vocabulary/ui/SpanishText';
 import { useStoryPlayer } from '../data/useStoryPlayer';
 import { STORY_LEVEL_LABELS } from '../logic/storyLevels';
 import { getActiveIndex, getProgress } from '../logic/storyPlayback';
+import { getTopicSource } from '../logic/topicSource';
 import { StoryControls } from './StoryControls';
 import { StorySentence } from './StorySentence';
 import { TopicCover } from './TopicCover';
@@ -33,7 +34,7 @@ export function StoryPlayer({ topic, story }: StoryPlayerProps): ReactElement {
   const sentenceOffsets = useRef<number[]>([]);
   const isMotionReduced = useReducedMotion();
   const activeIndex = getActiveIndex(playback);
-  const source = { objects: topic.content?.words };
+  const source = getTopicSource(topic);
 
   useEffect(() => {
     if (activeIndex === null) return;

@@ -10,7 +10,8 @@ export function StoryScreen(): ReactElement {
   const { data: topic } = useTopic(topicId, false);
   const story = topic?.content?.stories.find((candidate) => candidate.level === level);
 
-  if (!topic || !story)
+  if (!topic || !story) {
     return <Redirect href={{ pathname: '/topic/[id]', params: { id: topicId } }} />;
+  }
   return <StoryPlayer topic={topic} story={story} />;
 }

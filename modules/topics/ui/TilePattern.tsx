@@ -4,7 +4,12 @@ import Svg, { Circle, Defs, Path, Pattern, Rect } from 'react-native-svg';
 
 import { useColors } from '@/components/themedStyles';
 
-const TONES = ['info', 'primary', 'warning', 'premium'] as const;
+const PALETTES = [
+  { background: 'infoTint', foreground: 'info' },
+  { background: 'primaryTint', foreground: 'accent' },
+  { background: 'warningTint', foreground: 'flame' },
+  { background: 'premiumTint', foreground: 'premium' },
+] as const;
 
 /** Paths on a 60 by 60 tile. They meet their neighbours at the edges, like glazed wall tiles. */
 const MOTIFS = [
@@ -31,18 +36,19 @@ export function TilePattern({ uuid }: { uuid: string }): ReactElement {
   const patternId = useId();
   const colors = useColors();
   const seed = parseInt(uuid.slice(0, 8), 16);
-  const tone = TONES[seed % TONES.length] ?? TONES[0];
+  const palette = PALETTES[seed % PALETTES.length] ?? PALETTES[0];
   const motif = MOTIFS[seed % MOTIFS.length] ?? MOTIFS[0];
-  const tint = colors[`${tone}Tint`];
+  const backgroundColor = colors[palette.background];
+  const foregroundColor = colors[palette.foreground];
 
   return (
-    <View aria-hidden style={[StyleSheet.absoluteFill, { backgroundColor: tint }]}>
+    <View aria-hidden style={[StyleSheet.absoluteFill, { backgroundColor }]}>
       <Svg width="100%" height="100%">
         <Defs>
           <Pattern id={patternId} patternUnits="userSpaceOnUse" width={60} height={60}>
-            <Path d={motif.outer} fill={colors[tone]} fillOpacity={0.22} />
-            <Path d={motif.inner} fill={colors[tone]} fillOpacity={0.7} />
-            <Circle cx={30} cy={30} r={4} fill={tint} />
+            <Path d={motif.outer} fill={foregroundColor} fillOpacity={0.18} />
+            <Path d={motif.inner} fill={foregroundColor} fillOpacity={0.55} />
+            <Circle cx={30} cy={30} r={4} fill={backgroundColor} />
           </Pattern>
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${patternId})`} />

@@ -10,6 +10,7 @@ import { usePrefetchMeanings } from '@/modules/vocabulary/data/usePrefetchMeanin
 import { SpanishText } from '@/modules/vocabulary/ui/SpanishText';
 import { WordSenseList } from '@/modules/vocabulary/ui/WordSenseList';
 
+import { getTopicSource } from '../logic/topicSource';
 import { PhraseList } from './PhraseList';
 import { PractiseWordsButton } from './PractiseWordsButton';
 import { StoryList } from './StoryList';
@@ -34,6 +35,7 @@ export function TopicBody({ topic, content, scrollView }: TopicBodyProps): React
   const tabsOffset = useRef(0);
   const isMotionReduced = useReducedMotion();
   const spanishTitle = topic.spanishTitle ?? '';
+  const source = getTopicSource(topic);
   usePrefetchMeanings([spanishTitle, ...listSpanishTexts(content)]);
 
   function showSection(nextSection: Section): void {
@@ -58,11 +60,11 @@ export function TopicBody({ topic, content, scrollView }: TopicBodyProps): React
       </View>
       {section === 'words' && (
         <>
-          <PractiseWordsButton words={content.words} />
-          <WordSenseList senses={content.words} />
+          <PractiseWordsButton words={content.words} source={source} />
+          <WordSenseList senses={content.words} source={source} />
         </>
       )}
-      {section === 'phrases' && <PhraseList content={content} />}
+      {section === 'phrases' && <PhraseList phrases={content.phrases} source={source} />}
       {section === 'stories' && <StoryList topicId={topic.id} stories={content.stories} />}
     </>
   );

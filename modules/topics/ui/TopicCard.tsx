@@ -30,7 +30,7 @@ export function TopicCard({ topic, style }: TopicCardProps): ReactElement {
   function openTopic(): void {
     // A locked custom topic still opens, so that its owner can delete it.
     if (isLocked && !topic.isCustom) openPaywall('topic');
-    else router.push({ pathname: '/topic/[id]', params: { id: topic.id } });
+    else router.navigate({ pathname: '/topic/[id]', params: { id: topic.id } });
   }
 
   return (

@@ -6,7 +6,7 @@ import { type PhotoMarker, PhotoMarkers } from '@/components/photo/PhotoMarkers'
 import { PhotoWithMarkers } from '@/components/photo/PhotoWithMarkers';
 import { useLayoutSize } from '@/components/useLayoutSize';
 import { radii } from '@/constants/theme';
-import type { PhotoReference, TopicDetail, TopicWord } from '@/lib/api/schema';
+import type { TopicDetail, TopicWord } from '@/lib/api/schema';
 import { formatHeadword } from '@/modules/vocabulary/logic/savedWord';
 import { openWordSheet } from '@/modules/vocabulary/ui/openWordSheet';
 
@@ -28,7 +28,7 @@ export function TopicHero({ topic }: { topic: TopicDetail }): ReactElement {
   if (!topic.photo) return <TileHero topic={topic} />;
   const markers = topic.photoObjects
     .slice(0, PHOTO_MARKER_COUNT)
-    .flatMap((word) => (word.position ? [buildMarker(word, word.position, topic.photo)] : []));
+    .flatMap((word) => (word.position ? [buildMarker(word, word.position, topic)] : []));
   return <PhotoWithMarkers photo={topic.photo} markers={markers} style={styles.hero} />;
 }
 
@@ -36,7 +36,7 @@ function TileHero({ topic }: { topic: TopicDetail }): ReactElement {
   const [frame, measureFrame] = useLayoutSize();
   const markers = TILE_POSITIONS.flatMap((position, index) => {
     const word = topic.content?.words[index];
-    return word ? [buildMarker(word, position, null)] : [];
+    return word ? [buildMarker(word, position, topic)] : [];
   });
   return (
     <View onLayout={measureFrame} style={styles.hero}>
@@ -48,11 +48,15 @@ function TileHero({ topic }: { topic: TopicDetail }): ReactElement {
   );
 }
 
-function buildMarker(sense: TopicWord, position: Point, photo: PhotoReference | null): PhotoMarker {
+function buildMarker(
+  sense: TopicWord,
+  position: Point,
+  { photo, language }: TopicDetail,
+): PhotoMarker {
   return {
     position,
     label: formatHeadword(sense),
-    onPress: () => openWordSheet({ sense, source: { photo } }),
+    onPress: () => openWordSheet({ sense, source: { photo, language } }),
   };
 }
 

@@ -31,7 +31,7 @@ export function GeneratingTopic({ topic }: { topic: TopicSummary }): ReactElemen
           Writing your topic…
         </AppText>
         <AppText color="textMuted">
-          This takes under a minute. You can leave, and find it in Topics when it’s ready.
+          This takes under a minute. You can leave, and find it in Topics when it&apos;s ready.
         </AppText>
       </View>
       <Skeleton heights={BODY_SKELETON_HEIGHTS} />
@@ -45,7 +45,7 @@ export function FailedTopic({ topic }: { topic: TopicSummary }): ReactElement {
       <TopicCover topic={topic} style={styles.cover} />
       <View role="alert" style={styles.message}>
         <AppText role="heading" variant="heading">
-          This topic wasn’t written
+          We couldn&apos;t write this topic
         </AppText>
         <AppText color="textMuted">{topic.failureMessage}</AppText>
       </View>

@@ -27,7 +27,7 @@ export function TopicsScreen(): ReactElement {
       label="Create topic"
       icon="add"
       tone="premium"
-      onPress={() => (isPremium ? router.push('/create-topic') : openPaywall('topic'))}
+      onPress={() => (isPremium ? router.navigate('/create-topic') : openPaywall('topic'))}
     />
   );
 
