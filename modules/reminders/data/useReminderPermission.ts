@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { focusManager } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useServices } from '@/lib/services/ServicesContext';
 
@@ -7,18 +8,40 @@ export const PERMISSION_REFUSED_MESSAGE = 'Reminders are off: notifications are 
 interface ReminderPermission {
   /** True if the latest request was refused. */
   isRefused: boolean;
-  requestPermission(): Promise<boolean>;
+  requestPermission(): Promise<void>;
+  /** Opens the system settings, and repeats the request when the app returns to the foreground. */
+  openPermissionSettings(): void;
 }
 
-export function useReminderPermission(): ReminderPermission {
-  const { push } = useServices();
-  const [isRefused, setIsRefused] = useState(false);
+/** Calls `onGranted` after each request that ends with notifications allowed. */
+export function useReminderPermission(onGranted: () => void): ReminderPermission {
+  const { push, openSystemSettings } = useServices();
+  const [status, setStatus] = useState<'idle' | 'refused' | 'inSystemSettings'>('idle');
 
-  async function requestPermission(): Promise<boolean> {
-    const isAllowed = await push.requestPermission();
-    setIsRefused(!isAllowed);
-    return isAllowed;
+  async function requestPermission(): Promise<void> {
+    const isGranted = await push.requestPermission();
+    setStatus(isGranted ? 'idle' : 'refused');
+    if (isGranted) onGranted();
   }
 
-  return { isRefused, requestPermission };
+  const repeatRequest = useEffectEvent(() => {
+    setStatus('refused');
+    void requestPermission();
+  });
+
+  useEffect(() => {
+    if (status !== 'inSystemSettings') return;
+    return focusManager.subscribe((isFocused) => {
+      if (isFocused) repeatRequest();
+    });
+  }, [status]);
+
+  return {
+    isRefused: status !== 'idle',
+    requestPermission,
+    openPermissionSettings() {
+      setStatus('inSystemSettings');
+      void openSystemSettings();
+    },
+  };
 }

@@ -18,7 +18,7 @@ import { PERMISSION_REFUSED_MESSAGE } from './useReminderPermission';
  * foreground renews them, so they stop only after three days on which the app was not opened.
  */
 export function useReminderSchedule(): void {
-  const { push, openSystemSettings } = useServices();
+  const { push } = useServices();
   const { reminderOn, reminderTime, pushToken } = useProfile();
   const { isActiveToday } = useStreak();
   const today = useToday();
@@ -32,9 +32,9 @@ export function useReminderSchedule(): void {
     let isCurrent = true;
 
     async function scheduleReminders(): Promise<void> {
-      const isAllowed = await push.requestPermission();
+      const isGranted = await push.requestPermission();
       if (!isCurrent) return;
-      if (!isAllowed) return turnRemindersOff(openSystemSettings);
+      if (!isGranted) return turnRemindersOff();
       const firstDate = getFirstReminderDate(reminderTime, isActiveToday, new Date());
       await push.scheduleDaily(reminderTime, firstDate);
       const token = await push.getToken();
@@ -49,7 +49,7 @@ export function useReminderSchedule(): void {
       isCurrent = false;
       unsubscribe();
     };
-  }, [push, openSystemSettings, reminderOn, reminderTime, isActiveToday, today]);
+  }, [push, reminderOn, reminderTime, isActiveToday, today]);
 
   useEffect(() => {
     if (!reminderOn) void push.cancelReminders();
@@ -67,10 +67,10 @@ export function useReminderSchedule(): void {
   useEffect(() => push.addTapListener(openHome), [push]);
 }
 
-function turnRemindersOff(openSystemSettings: () => Promise<void>): Promise<void> {
+function turnRemindersOff(): Promise<void> {
   showToast({
     message: PERMISSION_REFUSED_MESSAGE,
-    action: { label: 'Allow', onPress: () => void openSystemSettings() },
+    action: { label: 'Settings', onPress: () => router.navigate('/settings') },
   });
   return updateProfile({ reminderOn: false });
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
@@ -11,7 +11,7 @@ import { radii, spacing } from '@/constants/theme';
 import { playSelectionHaptic } from '@/lib/feedback/haptics';
 
 import { useIs24HourClock } from '../data/useIs24HourClock';
-import { getTimeParts, shiftTime } from '../logic/reminderTime';
+import { formatTime, getTimeParts, shiftTime } from '../logic/reminderTime';
 
 const PRESETS: { label: string; icon: IconName; time: string }[] = [
   { label: 'Morning', icon: 'cafe', time: '08:00' },
@@ -28,10 +28,12 @@ interface ReminderTimePickerProps {
 
 export function ReminderTimePicker({ value, onChange }: ReminderTimePickerProps): ReactElement {
   const styles = useStyles();
-  const { hour, minute, period } = getTimeParts(value, useIs24HourClock());
+  const uses24HourClock = useIs24HourClock();
+  const { hour, minute, period } = getTimeParts(value, uses24HourClock);
 
   function selectTime(time: string): void {
     playSelectionHaptic();
+    AccessibilityInfo.announceForAccessibility(formatTime(time, uses24HourClock));
     onChange(time);
   }
 
@@ -91,7 +93,7 @@ function Stepper({ name, text, onStep }: StepperProps): ReactElement {
         onPress={() => onStep(1)}
       />
       <View style={styles.digits}>
-        <AppText aria-live="polite" variant="display" color="primary" maxFontSizeMultiplier={1.2}>
+        <AppText variant="display" color="primary" maxFontSizeMultiplier={1.2}>
           {text}
         </AppText>
       </View>

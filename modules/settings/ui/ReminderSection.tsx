@@ -6,7 +6,6 @@ import { Button } from '@/components/Button';
 import { ListCard } from '@/components/ListCard';
 import { Sheet } from '@/components/Sheet';
 import { useColors } from '@/components/themedStyles';
-import { spacing } from '@/constants/theme';
 import { useProfile } from '@/modules/auth/data/learner';
 import { updateProfile } from '@/modules/auth/data/profile.sync';
 import { useIs24HourClock } from '@/modules/reminders/data/useIs24HourClock';
@@ -21,12 +20,13 @@ import { SettingsSection } from './SettingsSection';
 export function ReminderSection(): ReactElement {
   const colors = useColors();
   const { reminderOn, reminderTime } = useProfile();
-  const { isRefused, requestPermission } = useReminderPermission();
+  const permission = useReminderPermission(() => void updateProfile({ reminderOn: true }));
   const timeText = formatTime(reminderTime, useIs24HourClock());
   const [isTimeSheetOpen, setIsTimeSheetOpen] = useState(false);
 
-  async function switchReminder(isOn: boolean): Promise<void> {
-    if (!isOn || (await requestPermission())) await updateProfile({ reminderOn: isOn });
+  function switchReminder(isOn: boolean): void {
+    if (isOn) void permission.requestPermission();
+    else void updateProfile({ reminderOn: false });
   }
 
   return (
@@ -41,10 +41,9 @@ export function ReminderSection(): ReactElement {
           <Switch
             aria-label="Daily reminder"
             value={reminderOn}
-            hitSlop={spacing.md}
             trackColor={{ false: colors.borderStrong, true: colors.accent }}
             thumbColor={colors.onHero}
-            onValueChange={(isOn) => void switchReminder(isOn)}
+            onValueChange={switchReminder}
           />
         </SettingsRow>
         {reminderOn && (
@@ -57,7 +56,7 @@ export function ReminderSection(): ReactElement {
           />
         )}
       </ListCard>
-      {isRefused && <PermissionNotice />}
+      {permission.isRefused && <PermissionNotice onAllow={permission.openPermissionSettings} />}
       {isTimeSheetOpen && <TimeSheet onClose={() => setIsTimeSheetOpen(false)} />}
     </SettingsSection>
   );

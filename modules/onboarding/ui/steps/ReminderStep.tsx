@@ -17,32 +17,29 @@ import { StepFrame } from './StepFrame';
 
 export function ReminderStep(): ReactElement {
   const { draft, updateDraft } = useDraft();
-  const { isRefused, requestPermission } = useReminderPermission();
   const createProfile = useCreateProfile();
   const timeText = formatTime(draft.reminderTime, useIs24HourClock());
 
-  // A deep link can skip the earlier steps.
-  const { level } = draft;
-  if (!level || draft.interests.length === 0) return <Redirect href="/onboarding" />;
-
-  const saveProfile = (reminderOn: boolean): void =>
-    createProfile.mutate({ ...draft, level, reminderOn });
-
-  async function saveWithReminder(): Promise<void> {
-    if (await requestPermission()) saveProfile(true);
+  function saveProfile(reminderOn: boolean): void {
+    if (draft.level) createProfile.mutate({ ...draft, level: draft.level, reminderOn });
   }
+
+  const permission = useReminderPermission(() => saveProfile(true));
+
+  // A deep link can skip the earlier steps.
+  if (!draft.level || draft.interests.length === 0) return <Redirect href="/onboarding" />;
 
   return (
     <StepFrame
       stepNumber={5}
       title="Make it a habit"
-      subtitle="One gentle reminder a day, and none on days when you have already practised."
+      subtitle="One gentle reminder a day, and only if you haven't practised."
       actions={
         <>
           {createProfile.error ? (
             <ErrorNotice error={createProfile.error} />
           ) : (
-            isRefused && <PermissionNotice />
+            permission.isRefused && <PermissionNotice onAllow={permission.openPermissionSettings} />
           )}
           <TextButton
             label="Start without a reminder"
@@ -52,7 +49,7 @@ export function ReminderStep(): ReactElement {
           <Button
             label={`Remind me at ${timeText}`}
             isLoading={createProfile.isPending}
-            onPress={() => void saveWithReminder()}
+            onPress={() => void permission.requestPermission()}
           />
         </>
       }
