@@ -10,7 +10,7 @@ export const PAYWALL_COPY: Record<PaywallReason, { title: string; message: strin
     message: 'Your free word list is full. Those words stay saved, and Premium has no limit.',
   },
   mode: {
-    title: 'Practise every way',
+    title: 'Practise in every mode',
     message: 'Flashcards are free. Premium adds multiple choice, listening, typing and matching.',
   },
   topic: {

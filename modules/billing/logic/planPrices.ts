@@ -6,7 +6,7 @@ export function getMonthlyPrice(plan: Plan): number {
   return plan.price / MONTHS_PER_PERIOD[plan.period];
 }
 
-/** Returns the saving against the dearest month in `plans`, rounded down so it never overstates. */
+/** Returns the saving against the highest monthly price in `plans`, rounded down so it never overstates. */
 export function getSavingPercent(plan: Plan, plans: Plan[]): number {
   const highestMonthlyPrice = Math.max(...plans.map(getMonthlyPrice));
   if (highestMonthlyPrice === 0) return 0;

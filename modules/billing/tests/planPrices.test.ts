@@ -9,7 +9,7 @@ it('rounds a saving of 49.96% down to 49', () => {
   expect(getSavingPercent(yearly, [yearly, monthly])).toBe(49);
 });
 
-it('reports no saving for the dearest plan', () => {
+it('reports no saving for the plan with the highest monthly price', () => {
   expect(getSavingPercent(monthly, [yearly, monthly])).toBe(0);
 });
 

@@ -5,20 +5,21 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { createThemedStyles } from '@/components/themedStyles';
+import { ESPRESSO_PHOTO, KITTEN_PHOTO } from '@/constants/bundledPhotos';
 import { radii, shadows, spacing } from '@/constants/theme';
 
 const CARD_SIZE = 88;
 
 const CARDS = [
-  { source: require('@/assets/photos/cafe-espresso.jpg'), label: 'la taza', angle: '-8deg' },
-  { source: require('@/assets/photos/kitten-with-yarn.jpg'), label: 'el gato', angle: '3deg' },
+  { source: ESPRESSO_PHOTO.source, label: 'la taza', angle: '-8deg' },
+  { source: KITTEN_PHOTO.source, label: 'el gato', angle: '3deg' },
 ];
 
-/** A fan of labelled photos that never ends. */
+/** Two labelled photos and an infinity symbol, overlapping. */
 export function PaywallArtwork(): ReactElement {
   const styles = useStyles();
   return (
-    <View aria-hidden style={styles.fan}>
+    <View aria-hidden style={styles.row}>
       {CARDS.map(({ source, label, angle }) => (
         <View key={label} style={[styles.card, { transform: [{ rotate: angle }] }]}>
           <Image source={source} accessibilityLabel="" style={styles.photo} />
@@ -37,7 +38,7 @@ export function PaywallArtwork(): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  fan: {
+  row: {
     flexDirection: 'row',
     justifyContent: 'center',
     marginTop: spacing.xs,

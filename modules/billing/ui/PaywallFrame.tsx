@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
@@ -12,6 +12,7 @@ import { radii, sizes, spacing } from '@/constants/theme';
 import { goBack } from '@/lib/navigation/goBack';
 
 import { PaywallArtwork } from './PaywallArtwork';
+import { useSafeAreaHeight } from './useSafeAreaHeight';
 
 /** On a shorter safe area the artwork would push the plans out of view. */
 const MIN_HEIGHT_FOR_ARTWORK = 740;
@@ -31,8 +32,7 @@ export function PaywallFrame({
 }: PropsWithChildren<PaywallFrameProps>): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const safeHeight = useWindowDimensions().height - insets.top - insets.bottom;
-  const hasArtwork = safeHeight >= MIN_HEIGHT_FOR_ARTWORK;
+  const hasArtwork = useSafeAreaHeight() >= MIN_HEIGHT_FOR_ARTWORK;
   const isFocused = useIsFocused();
 
   return (

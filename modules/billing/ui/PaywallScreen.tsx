@@ -10,7 +10,6 @@ import { Notice } from '@/components/Notice';
 import { Skeleton } from '@/components/Skeleton';
 import { TextButton } from '@/components/TextButton';
 import { spacing } from '@/constants/theme';
-import { playSelectionHaptic } from '@/lib/feedback/haptics';
 import { goBack } from '@/lib/navigation/goBack';
 import { useIsOnline } from '@/lib/network/connectivity';
 import type { Plan } from '@/lib/services/Services';
@@ -21,10 +20,14 @@ import { type Checkout, useCheckout } from '../data/useCheckout';
 import { usePlans } from '../data/usePlans';
 import { PAYWALL_COPY } from '../logic/paywallCopy';
 import { paywallReasonSchema } from '../logic/paywallReason';
-import { formatPrice, getSavingPercent } from '../logic/planPrices';
+import { formatPrice } from '../logic/planPrices';
 import { BenefitList } from './BenefitList';
 import { PaywallFrame } from './PaywallFrame';
-import { PlanOption } from './PlanOption';
+import { PlanPicker } from './PlanPicker';
+import { useSafeAreaHeight } from './useSafeAreaHeight';
+
+/** On a shorter safe area, plans below the benefits would be out of view. */
+const MIN_HEIGHT_FOR_BENEFITS_FIRST = 640;
 
 export function PaywallScreen(): ReactElement {
   const reason = paywallReasonSchema.parse(useLocalSearchParams().reason);
@@ -33,6 +36,7 @@ export function PaywallScreen(): ReactElement {
   const { data: plans = [], isPending, isFetching, refetch } = usePlans();
   const [selectedPlanId, setSelectedPlanId] = useState<string | null>(null);
   const selectedPlan = plans.find(({ id }) => id === selectedPlanId) ?? plans[0];
+  const showsPlansFirst = useSafeAreaHeight() < MIN_HEIGHT_FOR_BENEFITS_FIRST;
 
   // The cached tier may predate a purchase on another phone, or a cancellation.
   useEffect(() => void refreshMe(), []);
@@ -74,26 +78,18 @@ export function PaywallScreen(): ReactElement {
         </>
       }
     >
-      {!isPending && !selectedPlan && <PlansUnavailable />}
-      <BenefitList />
+      {!showsPlansFirst && <BenefitList />}
       {isPending && <Skeleton heights={[70, 60]} />}
+      {!isPending && !selectedPlan && <PlansUnavailable />}
       {selectedPlan && (
-        <View role="radiogroup" aria-label="Plans" style={styles.plans}>
-          {plans.map((plan) => (
-            <PlanOption
-              key={plan.id}
-              plan={plan}
-              savingPercent={getSavingPercent(plan, plans)}
-              isSelected={plan === selectedPlan}
-              isDisabled={checkout.isBusy}
-              onPress={() => {
-                playSelectionHaptic();
-                setSelectedPlanId(plan.id);
-              }}
-            />
-          ))}
-        </View>
+        <PlanPicker
+          plans={plans}
+          value={selectedPlan.id}
+          isDisabled={checkout.isBusy}
+          onChange={setSelectedPlanId}
+        />
       )}
+      {showsPlansFirst && <BenefitList />}
     </PaywallFrame>
   );
 }
@@ -138,7 +134,6 @@ function PlansUnavailable(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  plans: { gap: spacing.md },
   unavailable: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   unavailableText: { flex: 1 },
 });
