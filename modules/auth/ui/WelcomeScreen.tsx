@@ -9,6 +9,7 @@ import { Button } from '@/components/Button';
 import { PhotoWithMarkers } from '@/components/photo/PhotoWithMarkers';
 import { createThemedStyles } from '@/components/themedStyles';
 import { radii, spacing } from '@/constants/theme';
+import { showToast } from '@/lib/feedback/toasts';
 import { useServices } from '@/lib/services/ServicesContext';
 
 import { BrandMark } from './BrandMark';
@@ -25,6 +26,8 @@ const WORDS = [
   { label: 'el reloj', position: { x: 0.35, y: 0.64 } },
 ];
 
+const VOICE = { locale: 'es-ES', voiceIndex: 0, rate: 1 };
+
 export function WelcomeScreen(): ReactElement {
   const styles = useStyles();
   const paddingBottom = spacing.lg + useSafeAreaInsets().bottom;
@@ -32,13 +35,16 @@ export function WelcomeScreen(): ReactElement {
   const { deviceSpeech } = useServices();
   const [selectedLabel, setSelectedLabel] = useState<string | null>(null);
 
+  async function playWord(label: string): Promise<void> {
+    setSelectedLabel(label);
+    const outcome = await deviceSpeech.speak(label, VOICE).catch(() => 'failed');
+    if (outcome !== 'finished') showToast({ message: "This phone couldn't say that in Spanish." });
+  }
+
   const markers = WORDS.map((word) => ({
     ...word,
     isSelected: word.label === selectedLabel,
-    onPress() {
-      setSelectedLabel(word.label);
-      void deviceSpeech.speak(word.label, { locale: 'es-ES', voiceIndex: 0, rate: 1 });
-    },
+    onPress: () => void playWord(word.label),
   }));
 
   return (

@@ -1,4 +1,5 @@
 import type { IconName } from '@/components/Icon';
+import type { Tone } from '@/constants/theme';
 import type { Goal, Interest, Level, NativeLanguage } from '@/lib/api/schema';
 
 // Each record is keyed by an API type, so a value added on the server fails to compile here.
@@ -35,27 +36,53 @@ export const LEVEL_OPTIONS: Record<Level, { label: string; description: string }
   C2: { label: 'Near native', description: 'I want the fine detail' },
 };
 
-export const GOAL_OPTIONS: Record<Goal, { label: string; description: string; icon: IconName }> = {
-  travel: { label: 'Travel', description: 'Get around, order, ask', icon: 'airplane' },
-  work: { label: 'Work', description: 'Meetings and colleagues', icon: 'briefcase' },
-  study: { label: 'Study', description: 'Classes and exams', icon: 'school' },
-  moving_abroad: { label: 'Moving abroad', description: 'Housing and paperwork', icon: 'home' },
-  daily_life: { label: 'Daily life', description: 'Family, friends, errands', icon: 'people' },
+interface IconOption {
+  label: string;
+  icon: IconName;
+  tone: Tone;
+}
+
+export const GOAL_OPTIONS: Record<Goal, IconOption & { description: string }> = {
+  travel: {
+    label: 'Travel',
+    description: 'Get around, order, ask',
+    icon: 'airplane',
+    tone: 'info',
+  },
+  work: {
+    label: 'Work',
+    description: 'Meetings and colleagues',
+    icon: 'briefcase',
+    tone: 'warning',
+  },
+  study: { label: 'Study', description: 'Classes and exams', icon: 'school', tone: 'premium' },
+  moving_abroad: {
+    label: 'Moving abroad',
+    description: 'Housing and paperwork',
+    icon: 'home',
+    tone: 'danger',
+  },
+  daily_life: {
+    label: 'Daily life',
+    description: 'Family, friends, errands',
+    icon: 'people',
+    tone: 'primary',
+  },
 };
 
-export const INTEREST_OPTIONS: Record<Interest, { label: string; icon: IconName }> = {
-  food: { label: 'Food', icon: 'restaurant' },
-  travel: { label: 'Travel', icon: 'map' },
-  nature: { label: 'Nature', icon: 'leaf' },
-  animals: { label: 'Animals', icon: 'paw' },
-  music: { label: 'Music', icon: 'musical-notes' },
-  film: { label: 'Film', icon: 'film' },
-  books: { label: 'Books', icon: 'book' },
-  art: { label: 'Art', icon: 'color-palette' },
-  history: { label: 'History', icon: 'hourglass' },
-  sports: { label: 'Sports', icon: 'football' },
-  technology: { label: 'Tech', icon: 'hardware-chip' },
-  fashion: { label: 'Fashion', icon: 'shirt' },
+export const INTEREST_OPTIONS: Record<Interest, IconOption> = {
+  food: { label: 'Food', icon: 'restaurant', tone: 'warning' },
+  travel: { label: 'Travel', icon: 'map', tone: 'info' },
+  nature: { label: 'Nature', icon: 'leaf', tone: 'primary' },
+  animals: { label: 'Animals', icon: 'paw', tone: 'danger' },
+  music: { label: 'Music', icon: 'musical-notes', tone: 'premium' },
+  film: { label: 'Film', icon: 'film', tone: 'warning' },
+  books: { label: 'Books', icon: 'book', tone: 'info' },
+  art: { label: 'Art', icon: 'color-palette', tone: 'danger' },
+  history: { label: 'History', icon: 'hourglass', tone: 'premium' },
+  sports: { label: 'Sports', icon: 'football', tone: 'primary' },
+  technology: { label: 'Tech', icon: 'hardware-chip', tone: 'info' },
+  fashion: { label: 'Fashion', icon: 'shirt', tone: 'danger' },
 };
 
 export const LANGUAGES = Object.keys(LANGUAGE_OPTIONS) as NativeLanguage[];

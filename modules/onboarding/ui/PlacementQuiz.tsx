@@ -9,7 +9,6 @@ import { Footer } from '@/components/Footer';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { TextButton } from '@/components/TextButton';
 import { durations, spacing } from '@/constants/theme';
 import type { Level } from '@/lib/api/schema';
 
@@ -51,12 +50,18 @@ export function PlacementQuiz({ onAccept }: { onAccept: (level: Level) => void }
         </ScreenHeader>
       }
       footer={
-        <Footer>
-          <TextButton label="I don't know" onPress={() => recordAnswer(false)} />
+        <Footer style={styles.actions}>
+          <Button
+            label="I don't know"
+            variant="secondary"
+            onPress={() => recordAnswer(false)}
+            style={styles.action}
+          />
           <Button
             label="Next"
             isDisabled={!choice}
             onPress={() => recordAnswer(choice === answer)}
+            style={styles.action}
           />
         </Footer>
       }
@@ -95,6 +100,8 @@ export function PlacementQuiz({ onAccept }: { onAccept: (level: Level) => void }
 }
 
 const styles = StyleSheet.create({
-  question: { gap: spacing.lg },
+  actions: { flexDirection: 'row', alignItems: 'center' },
+  action: { flex: 1 },
+  question: { gap: spacing.md },
   choice: { textDecorationLine: 'underline' },
 });

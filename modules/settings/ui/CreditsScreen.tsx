@@ -20,11 +20,11 @@ export function CreditsScreen(): ReactElement {
       {PHOTO_CREDITS.map(({ licence, licenceUrl, photos }) => (
         <SettingsSection key={licence} title={licence}>
           <ListCard>
-            {photos.map(({ subject, author, usedIn }) => (
+            {photos.map(({ subject, author }) => (
               <View key={subject} style={styles.row}>
-                <AppText variant="label">{author}</AppText>
+                <AppText variant="label">{subject}</AppText>
                 <AppText variant="caption" color="textMuted">
-                  {subject} · {usedIn}
+                  {author}
                 </AppText>
               </View>
             ))}

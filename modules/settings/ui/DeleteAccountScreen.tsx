@@ -39,7 +39,7 @@ export function DeleteAccountScreen(): ReactElement {
             icon="card"
             tone="warning"
             label="Cancel Premium first"
-            detail={`Deleting your account doesn't stop the payments. Cancel in ${STORE_NAME}.`}
+            detail={`Deleting your account doesn't stop a subscription in ${STORE_NAME}.`}
             onPress={openStoreSubscriptions}
           />
         </ListCard>

@@ -17,29 +17,28 @@ export function PlanCard({ onPress }: { onPress?: () => void }): ReactElement {
   const isPremium = entitlement.tier === 'premium';
   const { title, detail } = describeSubscription(entitlement);
 
-  return (
-    <Touchable role={onPress ? 'button' : 'none'} disabled={!onPress} onPress={onPress}>
-      <View style={[styles.card, isPremium && styles.premiumCard]}>
-        <Gradient name={isPremium ? 'premium' : 'hero'} />
-        <View style={styles.tile}>
-          <Icon name={isPremium ? 'sparkles' : 'camera'} size={26} color="onHero" />
-        </View>
-        <View style={styles.text}>
-          <AppText variant="heading" color="onHero">
-            {title}
-          </AppText>
-          <AppText variant="caption" color="onHero">
-            {detail}
-          </AppText>
-        </View>
-        {onPress && (
-          <View>
-            <Icon name="chevron-forward" size={20} color="onHero" />
-          </View>
-        )}
+  const card = (
+    <View style={[styles.card, isPremium && styles.premiumCard]}>
+      <Gradient name={isPremium ? 'premium' : 'hero'} />
+      <View style={styles.tile}>
+        <Icon name={isPremium ? 'sparkles' : 'camera'} size={26} color="onHero" />
       </View>
-    </Touchable>
+      <View style={styles.text}>
+        <AppText variant="heading" color="onHero">
+          {title}
+        </AppText>
+        <AppText variant="caption" color="onHero">
+          {detail}
+        </AppText>
+      </View>
+      {onPress && (
+        <View>
+          <Icon name="chevron-forward" size={20} color="onHero" />
+        </View>
+      )}
+    </View>
   );
+  return onPress ? <Touchable onPress={onPress}>{card}</Touchable> : card;
 }
 
 const useStyles = createThemedStyles((colors) => ({

@@ -40,8 +40,8 @@ function PremiumSubscription(): ReactElement {
         </Card>
       </SettingsSection>
       <AppText color="textMuted">
-        Change or cancel your plan in {STORE_NAME}. If you cancel, Premium lasts until the date
-        above, and you keep all your words and lessons.
+        If you subscribed in {STORE_NAME}, change or cancel your plan there. Premium then lasts
+        until the date above, and you keep all your words and lessons.
       </AppText>
     </SettingsPage>
   );

@@ -10,9 +10,9 @@ import type { PickerProps } from './PickerProps';
 
 export function GoalPicker({ value, onChange }: PickerProps<Goal[]>): ReactElement {
   const options = GOALS.map((goal) => {
-    const { label, description, icon } = GOAL_OPTIONS[goal];
+    const { label, description, icon, tone } = GOAL_OPTIONS[goal];
     const isSelected = value.includes(goal);
-    const leading = <OptionBadge icon={icon} isSelected={isSelected} />;
+    const leading = <OptionBadge icon={icon} tone={tone} isSelected={isSelected} />;
     return { value: goal, label, description, leading, isSelected };
   });
   return (

@@ -22,7 +22,7 @@ export function InterestPicker({ value, onChange }: PickerProps<Interest[]>): Re
   return (
     <View role="group" aria-label="Interests" style={styles.grid}>
       {INTERESTS.map((interest) => {
-        const { label, icon } = INTEREST_OPTIONS[interest];
+        const { label, icon, tone } = INTEREST_OPTIONS[interest];
         const isSelected = value.includes(interest);
         return (
           <Touchable
@@ -35,7 +35,7 @@ export function InterestPicker({ value, onChange }: PickerProps<Interest[]>): Re
             }}
             style={[styles.tile, { flexBasis }, isSelected && styles.selectedTile]}
           >
-            <OptionBadge icon={icon} isSelected={isSelected} />
+            <OptionBadge icon={icon} tone={tone} isSelected={isSelected} />
             <AppText variant="label" color={isSelected ? 'primary' : 'text'} isCentered>
               {label}
             </AppText>
