@@ -6,13 +6,13 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { PhotoWithMarkers } from '@/components/photo/PhotoWithMarkers';
+import { ESPRESSO_PHOTO } from '@/constants/bundledPhotos';
 import { radii, spacing } from '@/constants/theme';
 
 import { usePrefetchMeanings } from '../data/usePrefetchMeanings';
 import { openWordSheet } from './openWordSheet';
 import { SpanishText } from './SpanishText';
 
-const PHOTO = { source: require('@/assets/photos/cafe-espresso.jpg'), width: 600, height: 400 };
 const SENTENCE = 'La taza está en la mesa.';
 const MARKERS = [
   { form: 'taza', position: { x: 0.37, y: 0.5 } },
@@ -29,7 +29,7 @@ export function EmptyWordsView(): ReactElement {
   return (
     <View style={styles.view}>
       <Card style={styles.card}>
-        <PhotoWithMarkers photo={PHOTO} markers={MARKERS} style={styles.photo} />
+        <PhotoWithMarkers photo={ESPRESSO_PHOTO} markers={MARKERS} style={styles.photo} />
         <View style={styles.sample}>
           <AppText variant="eyebrow" color="primary" isCentered>
             Try it: tap a word
@@ -46,7 +46,7 @@ export function EmptyWordsView(): ReactElement {
           before you would forget it.
         </AppText>
       </View>
-      <Button label="Look up a word" icon="search" onPress={() => router.push('/add-word')} />
+      <Button label="Look up a word" icon="search" onPress={() => router.navigate('/add-word')} />
     </View>
   );
 }

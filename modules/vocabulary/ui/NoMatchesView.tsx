@@ -10,7 +10,7 @@ const EMPTY_FILTERS: Record<Exclude<WordFilter, 'all'>, ComponentProps<typeof St
   due: {
     icon: 'checkmark-done',
     title: 'All caught up',
-    message: 'Nothing is due today. You can still practice ahead.',
+    message: 'Nothing is due today. You can still practise ahead.',
   },
   tricky: {
     icon: 'thumbs-up',
@@ -41,7 +41,7 @@ export function NoMatchesView({ criteria, onChange }: NoMatchesViewProps): React
       <Button
         label="Look it up"
         variant="secondary"
-        onPress={() => router.push({ pathname: '/add-word', params: { query } })}
+        onPress={() => router.navigate({ pathname: '/add-word', params: { query } })}
       />
     </StateView>
   ) : (

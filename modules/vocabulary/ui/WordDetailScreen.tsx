@@ -16,6 +16,7 @@ import { StateView } from '@/components/StateView';
 import { spacing } from '@/constants/theme';
 import { goBack } from '@/lib/navigation/goBack';
 
+import { useDisplayedWord } from '../data/photoThumbnails';
 import { usePrefetchMeanings } from '../data/usePrefetchMeanings';
 import { useSavedWords } from '../data/useSavedWords';
 import { formatHeadword, type SavedWord } from '../logic/savedWord';
@@ -67,7 +68,7 @@ interface WordDetailProps {
 
 function WordDetail({ word, onDeleted }: WordDetailProps): ReactElement {
   const { requestDeletion, confirmationSheet } = useWordDeletion(onDeleted);
-  const { photo, position } = word;
+  const { photo, position } = useDisplayedWord(word);
   usePrefetchMeanings([word.example]);
 
   return (
@@ -87,8 +88,8 @@ function WordDetail({ word, onDeleted }: WordDetailProps): ReactElement {
       footer={
         <Footer>
           <Button
-            label="Practice this word"
-            onPress={() => router.push({ pathname: '/practice', params: { wordIds: word.id } })}
+            label="Practise this word"
+            onPress={() => router.navigate({ pathname: '/practice', params: { wordIds: word.id } })}
           />
         </Footer>
       }
@@ -109,7 +110,7 @@ function WordDetail({ word, onDeleted }: WordDetailProps): ReactElement {
         <WordHeading word={word} isCentered={!photo} />
         {!photo && <Divider />}
         <MeaningEditor word={word} />
-        <ExampleSentence word={word} source={{ photo, objects: [word] }} />
+        <ExampleSentence word={word} source={{ photo: word.photo, objects: [word] }} />
       </Card>
       <WordProgressCard word={word} />
       {confirmationSheet}

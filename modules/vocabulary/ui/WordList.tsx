@@ -45,7 +45,7 @@ export function WordList({ words, onRefresh }: WordListProps): ReactElement {
   const isSearching = criteria.query !== '';
 
   function openPractice(): void {
-    router.push({ pathname: '/practice', params: matches.length > 0 ? criteria : ALL_WORDS });
+    router.navigate({ pathname: '/practice', params: matches.length > 0 ? criteria : ALL_WORDS });
   }
 
   async function refreshWords(): Promise<void> {

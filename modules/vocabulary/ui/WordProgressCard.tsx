@@ -1,3 +1,4 @@
+import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -15,7 +16,7 @@ import { BoxMeter } from './BoxMeter';
 
 export function WordProgressCard({ word }: { word: SavedWord }): ReactElement {
   const today = parseISO(useToday());
-  const savedDate = new Date(word.createdAt).toLocaleDateString('en', { dateStyle: 'medium' });
+  const savedDate = format(word.createdAt, 'd MMM yyyy');
 
   return (
     <ListCard>

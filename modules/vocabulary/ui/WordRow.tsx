@@ -43,7 +43,7 @@ export const WordRow = memo(function WordRow({
   const isWordDue = isDue(word, today);
 
   function openWord(): void {
-    if (!isSwiping.current) router.push({ pathname: '/word/[id]', params: { id: word.id } });
+    if (!isSwiping.current) router.navigate({ pathname: '/word/[id]', params: { id: word.id } });
   }
 
   return (

@@ -12,19 +12,30 @@ import { openWordSheet } from './openWordSheet';
 import { SaveWordButton } from './SaveWordButton';
 import { SpeakButton } from './SpeakButton';
 
-interface WordSenseListProps {
-  senses: readonly SourceWord[];
+interface WordSenseListProps<Sense> {
+  senses: readonly Sense[];
   source?: WordSource;
+  /** Called when a tap opens the Word sheet for `sense`. */
+  onSelect?: (sense: Sense) => void;
 }
 
 /** A card of words, each with audio and Save. A tap on a word opens the Word sheet. */
-export function WordSenseList({ senses, source }: WordSenseListProps): ReactElement {
+export function WordSenseList<Sense extends SourceWord>({
+  senses,
+  source,
+  onSelect,
+}: WordSenseListProps<Sense>): ReactElement {
+  function selectSense(sense: Sense): void {
+    openWordSheet({ sense, source });
+    onSelect?.(sense);
+  }
+
   return (
     <ListCard>
       {senses.map((sense) => (
         <View key={`${sense.lemma} ${formatGrammar(sense)}`} style={styles.row}>
           <SpeakButton text={formatHeadword(sense)} size="small" variant="tinted" />
-          <Touchable onPress={() => openWordSheet({ sense, source })} style={styles.word}>
+          <Touchable onPress={() => selectSense(sense)} style={styles.word}>
             <AppText variant="row" isSpanish style={styles.text}>
               {formatHeadword(sense)}
             </AppText>

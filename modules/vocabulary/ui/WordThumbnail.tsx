@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Thumbnail } from '@/components/photo/Thumbnail';
+import { PhotoImage } from '@/components/photo/PhotoImage';
 import { useColors } from '@/components/themedStyles';
 import { radii, type Tone } from '@/constants/theme';
 import type { PartOfSpeech } from '@/lib/api/schema';
 
 import type { SavedWord } from '../logic/savedWord';
+import { computeThumbnailCrop } from '../logic/thumbnailCrop';
 
 const TONES: Partial<Record<PartOfSpeech, Tone>> = {
   noun: 'primary',
@@ -20,11 +21,11 @@ interface WordThumbnailProps {
   size?: number;
 }
 
-/** The word's photo, or its initial in the colour of its part of speech. */
+/** The word's initial in the colour of its part of speech, covered by its photo once that loads. */
 export function WordThumbnail({ word, size = 52 }: WordThumbnailProps): ReactElement {
-  const tone = TONES[word.partOfSpeech] ?? 'premium';
+  const { lemma, partOfSpeech, photo, position } = word;
+  const tone = TONES[partOfSpeech] ?? 'premium';
   const backgroundColor = useColors()[`${tone}Tint`];
-  if (word.photo) return <Thumbnail photo={word.photo} size={size} focus={word.position} />;
 
   return (
     <View aria-hidden style={[styles.tile, { width: size, height: size, backgroundColor }]}>
@@ -34,12 +35,25 @@ export function WordThumbnail({ word, size = 52 }: WordThumbnailProps): ReactEle
         allowFontScaling={false}
         style={{ fontSize: size * 0.44, lineHeight: size * 0.6 }}
       >
-        {/\p{L}/u.exec(word.lemma)?.[0].toUpperCase()}
+        {/\p{L}/u.exec(lemma)?.[0].toUpperCase()}
       </AppText>
+      {photo && (
+        <PhotoImage
+          photo={photo}
+          isThumbnail
+          style={[styles.photo, computeThumbnailCrop(photo, position, size)]}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.tile },
+  tile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.tile,
+    overflow: 'hidden',
+  },
+  photo: { position: 'absolute' },
 });

@@ -26,7 +26,7 @@ export function WordsScreen(): ReactElement {
       trailing={
         <>
           {words && <WordCount wordCount={words.length} />}
-          <IconButton icon="add" label="Add a word" onPress={() => router.push('/add-word')} />
+          <IconButton icon="add" label="Add a word" onPress={() => router.navigate('/add-word')} />
         </>
       }
     />
