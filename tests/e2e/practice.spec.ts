@@ -59,12 +59,32 @@ test('flashcards: a missed card returns, and only first answers count', async ({
 test('flashcards: swiping right marks a card as known', async ({ page }) => {
   await startMode(page, 'Flashcards', [CUP]);
   await pressButton(page, 'Show answer');
-  await expect(page.getByRole('button', { name: 'Play: la taza' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'I knew it' })).toBeVisible();
 
   await page.mouse.move(100, 200);
   await page.mouse.down();
   await page.mouse.move(330, 210, { steps: 12 });
   await page.mouse.up();
+
+  await expectScore(page, '1/1');
+});
+
+test('flashcards: a card turns and leaves with Reduce Motion on', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await startMode(page, 'Flashcards', [CUP]);
+
+  await gradeFlashcard(page, 'I knew it');
+
+  await expectScore(page, '1/1');
+});
+
+test('flashcards: Keep going asks only the word that is still due', async ({ page }) => {
+  const words = Array.from({ length: 11 }, (_, index) => buildNoun(`la cosa${index}`, `${index}`));
+  await startMode(page, 'Flashcards', words);
+  for (let count = 0; count < 10; count += 1) await gradeFlashcard(page, 'I knew it');
+
+  await pressButton(page, 'Keep going');
+  await gradeFlashcard(page, 'I knew it');
 
   await expectScore(page, '1/1');
 });
@@ -187,20 +207,18 @@ test('a premium mode leads a free learner to the Paywall', async ({ page }) => {
   await expect(page).toHaveURL(/paywall\?reason=mode/);
 });
 
-test('Home starts a review in one tap, and Keep going covers the remaining word', async ({
-  page,
-}) => {
+test('Home starts a review of the due words in one tap', async ({ page }) => {
   const learner = await createLearner();
-  const words = Array.from({ length: 11 }, (_, index) => buildNoun(`la cosa${index}`, `${index}`));
-  await saveDueWords(learner, words);
+  await saveDueWords(learner, [CUP, TABLE]);
   await openApp(page, { learner });
-  await expect(page.getByText('11 words to review')).toBeVisible();
+  await pressButton(page, 'Review');
+  await gradeFlashcard(page, 'I knew it');
+  await pressButton(page, 'Close');
 
   await pressButton(page, 'Review');
-  for (let count = 0; count < 10; count += 1) await gradeFlashcard(page, 'I knew it');
-  await pressButton(page, 'Keep going');
+  await gradeFlashcard(page, 'I knew it');
 
-  await expect(page.getByRole('heading', { name: '10', exact: true })).toBeVisible();
+  await expectScore(page, '1/1');
 });
 
 test('the picker practises only the words of the current search', async ({ page }) => {

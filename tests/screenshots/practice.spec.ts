@@ -126,6 +126,22 @@ test('listening', async ({ page }) => {
   await captureWhenShown(page, 'Keep going', 'results-offline');
 });
 
+test('listening with a photo', async ({ page }) => {
+  const [word] = await openWithWords(page, '/practice/session?mode=listening', {
+    photoWordCount: 4,
+  });
+  await pressButton(page, formatHeadword(word));
+  await captureWhenShown(page, 'Continue', 'listening-correct');
+});
+
+test('photos that are not cached', async ({ page }) => {
+  await page.route(`${API_URL}/photos/**`, (route) => route.abort());
+  await openWithWords(page, '/practice/session', { photoWordCount: 1 });
+  await captureWhenShown(page, 'noun', 'uncached-flashcard');
+  await gradeFlashcard(page, 'I knew it');
+  await captureWhenShown(page, '5 day streak', 'uncached-results');
+});
+
 test('typing', async ({ page }) => {
   const [first] = await openWithWords(page, '/practice/session?mode=typing', {
     photoWordCount: 1,
@@ -157,6 +173,7 @@ test('matching', async ({ page }) => {
   await pressButton(page, pairs[2][0]);
   await captureWhenShown(page, 'Tap the pairs', 'matching');
   await pressButton(page, pairs[2][1]);
+  await matchPairs(page, { [pairs[3][0]]: pairs[4][1] });
   await matchPairs(page, Object.fromEntries(pairs.slice(3)));
   await captureWhenShown(page, 'All matched', 'matching-complete');
 });

@@ -20,10 +20,12 @@ import {
 } from '../logic/session';
 import { computeScore, listChangedResults } from '../logic/sessionResults';
 import { finishPracticeOperation } from './practice.sync';
+import { type Autoplay, useAutoplay } from './useAutoplay';
 import { useCommonWords } from './useCommonWords';
 
 export interface SessionController {
   session: PracticeSession;
+  autoplay: Autoplay;
   answerWord: (wordId: string, isCorrect: boolean) => void;
   advanceExercise: () => void;
   overruleLastAnswer: () => void;
@@ -38,6 +40,7 @@ export function usePracticeSession(
   savedWords: readonly SavedWord[],
 ): SessionController {
   const source = { savedWords, commonWords: useCommonWords(), random: Math.random };
+  const autoplay = useAutoplay();
   const [sessionId] = useState(() => randomUUID());
   const [session, setSession] = useState(() =>
     startSession(mode, filterScopeWords(savedWords, scope, new Date()), source),
@@ -56,6 +59,7 @@ export function usePracticeSession(
 
   return {
     session,
+    autoplay,
     answerWord: (wordId, isCorrect) =>
       applyTransition((current) =>
         recordAnswer(current, { wordId, isCorrect, answeredAt: new Date() }),
@@ -63,7 +67,10 @@ export function usePracticeSession(
     advanceExercise: () => applyTransition((current) => advanceSession(current, source)),
     overruleLastAnswer: () => applyTransition(overruleAnswer),
     undoLastAnswer: () => applyTransition(undoAnswer),
-    skipAudio: () => applyTransition((current) => skipAudioExercises(current, source)),
+    skipAudio: () => {
+      autoplay.suspend();
+      applyTransition((current) => skipAudioExercises(current, source));
+    },
   };
 }
 

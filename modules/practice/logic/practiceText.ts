@@ -9,7 +9,7 @@ const FILTER_LABELS = { all: null, due: 'Due', tricky: 'Tricky', mastered: 'Mast
 
 /** Returns null if `scope` is all saved words. */
 export function describeScope({ filter, query, wordIds }: PracticeScope): string | null {
-  if (wordIds) return 'This lesson';
+  if (wordIds) return wordIds.length === 1 ? 'This word' : 'These words';
   return query ? 'Your search' : FILTER_LABELS[filter];
 }
 

@@ -59,6 +59,15 @@ export function listFirstAnswers({ answers, firstRound }: PracticeSession): Answ
   return answers.filter((answer) => answer.exerciseIndex < firstRound.length);
 }
 
+export function listMissedWords(
+  words: readonly SavedWord[],
+  answers: readonly Answer[],
+): SavedWord[] {
+  return words.filter((word) =>
+    answers.some(({ wordId, isCorrect }) => wordId === word.id && !isCorrect),
+  );
+}
+
 /** Records an answer to the current exercise. Filler words and repeated answers are ignored. */
 export function recordAnswer(
   session: PracticeSession,
@@ -129,9 +138,7 @@ function isCurrentExerciseAnswered({ answers, exerciseIndex }: PracticeSession):
 
 function startRetryRoundIfDue(session: PracticeSession, source: DistractorSource): PracticeSession {
   if (session.exerciseIndex !== session.firstRound.length) return session;
-  const missedWords = session.words.filter((word) =>
-    session.answers.some((answer) => answer.wordId === word.id && !answer.isCorrect),
-  );
+  const missedWords = listMissedWords(session.words, session.answers);
   const retryRound = buildExercises(session.mode, missedWords, source).filter(
     (exercise) => !(session.isAudioSkipped && requiresAudio(exercise)),
   );

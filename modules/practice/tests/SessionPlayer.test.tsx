@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { setDeviceConnected } from '@/lib/network/connectivity';
 import { useSyncQueue } from '@/lib/sync/syncQueue';
@@ -18,7 +18,7 @@ beforeEach(() => setDeviceConnected(false));
 function renderSession(mode, savedWords) {
   const services = {
     audioPlayer: { play: jest.fn(), stop: jest.fn() },
-    deviceSpeech: { speak: jest.fn(), stop: jest.fn() },
+    deviceSpeech: { speak: jest.fn(async () => 'finished'), stop: jest.fn() },
   };
   renderWithProviders(
     <SessionPlayer
@@ -29,6 +29,7 @@ function renderSession(mode, savedWords) {
     />,
     { services },
   );
+  return services.deviceSpeech;
 }
 
 async function pressButton(name) {
@@ -80,6 +81,54 @@ describe('offline', () => {
     await pressButton("Can't listen now");
 
     expect(useSyncQueue.getState().entries).toEqual([]);
+  });
+});
+
+describe('flashcards', () => {
+  it('offers no grade until the card has turned, so that a double tap grades nothing', () => {
+    renderSession('flashcards', [taza]);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Show answer' }));
+
+    expect(screen.queryByRole('button', { name: 'I knew it' })).toBeNull();
+  });
+});
+
+describe('autoplay', () => {
+  it('pronounces a word when its answer is revealed', async () => {
+    const { speak } = renderSession('choice', [taza]);
+
+    await pressButton('la taza');
+
+    expect(speak).toHaveBeenCalledWith('la taza', expect.anything());
+  });
+
+  it('stays muted in the next session', async () => {
+    renderSession('choice', [taza]);
+    await pressButton('Mute answers');
+    screen.unmount();
+    const { speak } = renderSession('choice', [taza]);
+
+    await pressButton('la taza');
+
+    expect(speak).not.toHaveBeenCalled();
+  });
+
+  it('is muted after listening is skipped', async () => {
+    renderSession('mixed', [{ ...taza, box: 3 }, coche]);
+
+    await pressButton("Can't listen now");
+
+    expect(screen.getByRole('button', { name: 'Read answers aloud' })).toBeOnTheScreen();
+  });
+
+  it('is muted once the phone proves to have no Spanish voice', async () => {
+    const { speak } = renderSession('choice', [taza]);
+    speak.mockResolvedValue('no_spanish_voice');
+
+    await pressButton('la taza');
+
+    expect(await screen.findByRole('button', { name: 'Read answers aloud' })).toBeOnTheScreen();
   });
 });
 

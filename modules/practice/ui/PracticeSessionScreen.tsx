@@ -62,7 +62,8 @@ function SessionLoader(): ReactElement {
     <SessionPlayer
       key={sessionKey}
       mode={mode}
-      scope={scope}
+      // A later session would otherwise refill with the words just answered, and promote them again.
+      scope={{ ...scope, isDueOnly: sessionNumber > 1 }}
       savedWords={words}
       onKeepGoing={() => setSessionNumber(sessionNumber + 1)}
     />

@@ -16,7 +16,7 @@ import { useIsPremium } from '@/modules/auth/data/learner';
 import { useSavedWords } from '@/modules/vocabulary/data/useSavedWords';
 import { countWords } from '@/modules/vocabulary/logic/wordStatus';
 
-import { useCommonWords } from '../data/useCommonWords';
+import { useOfflinePrefetch } from '../data/useOfflinePrefetch';
 import { describeReviewDuration } from '../logic/practiceText';
 import { openPractice, openPracticeSession } from './openPractice';
 
@@ -29,8 +29,7 @@ export function ReviewCard(): ReactElement {
   const reviewMode = useIsPremium() ? 'mixed' : 'flashcards';
   // Renders again at midnight, when more words become due.
   useToday();
-  // Caches the common words' meanings while online, for later offline sessions.
-  useCommonWords();
+  useOfflinePrefetch(words);
 
   if (!words) {
     if (!error) return <Skeleton heights={[CARD_HEIGHT]} />;
@@ -55,7 +54,10 @@ export function ReviewCard(): ReactElement {
     <SummaryCard
       title={`${formatCount(dueCount, 'word')} to review`}
       detail={`${words.length} saved · ${describeReviewDuration(dueCount)}`}
-      action={{ label: 'Review', onPress: () => openPracticeSession(reviewMode) }}
+      action={{
+        label: 'Review',
+        onPress: () => openPracticeSession(reviewMode, { filter: 'due' }),
+      }}
     />
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { usePrefetchThumbnails } from '@/modules/vocabulary/data/photoThumbnails';
 import { usePrefetchMeanings } from '@/modules/vocabulary/data/usePrefetchMeanings';
 import type { SavedWord } from '@/modules/vocabulary/logic/savedWord';
 import { countWords } from '@/modules/vocabulary/logic/wordStatus';
@@ -36,6 +37,7 @@ export function SessionPlayer({
   const { words, answers, exerciseIndex } = controller.session;
   const exercise = getCurrentExercise(controller.session);
   usePrefetchMeanings(words.map((word) => word.example));
+  usePrefetchThumbnails(words);
 
   if (words.length === 0) {
     return (

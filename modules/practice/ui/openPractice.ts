@@ -6,9 +6,9 @@ import type { PracticeScope } from '../logic/selectWords';
 
 /** Opens the practice picker, for all saved words unless `scope` narrows them. */
 export function openPractice(scope: Partial<PracticeScope> = {}): void {
-  router.push({ pathname: '/practice', params: formatScopeParams(scope) });
+  router.navigate({ pathname: '/practice', params: formatScopeParams(scope) });
 }
 
 export function openPracticeSession(mode: PracticeMode, scope: Partial<PracticeScope> = {}): void {
-  router.push({ pathname: '/practice/session', params: { mode, ...formatScopeParams(scope) } });
+  router.navigate({ pathname: '/practice/session', params: { mode, ...formatScopeParams(scope) } });
 }

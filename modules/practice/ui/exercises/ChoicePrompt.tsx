@@ -2,12 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
+import { useDisplayedWord } from '@/modules/vocabulary/data/photoThumbnails';
 import { formatHeadword } from '@/modules/vocabulary/logic/savedWord';
 import { SpeakButton } from '@/modules/vocabulary/ui/SpeakButton';
 
 import type { ChoiceExercise, ListeningExercise } from '../../logic/exercise';
 import { AudioPrompt } from './AudioPrompt';
 import { Prompt, type PromptProps } from './Prompt';
+import { SpeakButtons } from './SpeakButtons';
 import { WordBackdrop } from './WordBackdrop';
 import { WordPhoto } from './WordPhoto';
 
@@ -21,10 +23,18 @@ interface ChoicePromptProps {
 }
 
 export function ChoicePrompt({ exercise, isAnswered, height }: ChoicePromptProps): ReactElement {
-  const { word } = exercise;
+  const word = useDisplayedWord(exercise.word);
   const headword = formatHeadword(word);
   const frameStyle = [styles.frame, { minHeight: height }];
 
+  if (exercise.kind === 'listening' && isAnswered && word.photo) {
+    return (
+      <View style={frameStyle}>
+        <WordPhoto word={word} label={headword} style={styles.photo} />
+        <SpeakButtons text={headword} />
+      </View>
+    );
+  }
   if (exercise.kind === 'listening') {
     return (
       <View style={frameStyle}>

@@ -2,19 +2,16 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
-import { Button } from '@/components/Button';
-import { FeedbackPanel } from '@/components/FeedbackPanel';
 import { OptionButton, type OptionState } from '@/components/OptionButton';
 import { TextButton } from '@/components/TextButton';
 import { durations, spacing } from '@/constants/theme';
 import { formatHeadword } from '@/modules/vocabulary/logic/savedWord';
 import { openWordSheet } from '@/modules/vocabulary/ui/openWordSheet';
-import { SpeakButton } from '@/modules/vocabulary/ui/SpeakButton';
 
 import type { ChoiceExercise, ListeningExercise, WordOption } from '../../logic/exercise';
+import { ChoiceFeedback } from './ChoiceFeedback';
 import { ChoicePrompt } from './ChoicePrompt';
 import { ExerciseScreen, type ExerciseViewProps } from './ExerciseScreen';
-import { WordMeaning } from './WordMeaning';
 
 /** Leaves room for the four options and the feedback panel. */
 const PROMPT_HEIGHT_FRACTION = 0.32;
@@ -35,6 +32,7 @@ export function ChoiceView({
   function chooseOption(option: WordOption): void {
     setChosenOption(option);
     controller.answerWord(word.id, option.id === word.id);
+    if (exercise.kind === 'choice') controller.autoplay.playWord(word);
   }
 
   function getOptionState(option: WordOption): OptionState {
@@ -42,29 +40,17 @@ export function ChoiceView({
     return option === chosenOption ? 'incorrect' : 'idle';
   }
 
-  function renderFeedback(option: WordOption): ReactElement {
-    const isCorrect = option.id === word.id;
-    const title = isCorrect ? 'Correct' : `It's “${formatOption(word)}”`;
-    return (
-      <FeedbackPanel
-        outcome={isCorrect ? 'correct' : 'incorrect'}
-        title={title}
-        announcement={`${title}. ${formatHeadword(option)} means ${option.translation}.`}
-        trailing={<SpeakButton text={formatHeadword(word)} variant="plain" />}
-        actions={<Button label="Continue" onPress={controller.advanceExercise} />}
-      >
-        {!isCorrect && exercise.kind === 'listening' && <WordMeaning word={word} />}
-        <WordMeaning word={option} />
-      </FeedbackPanel>
-    );
-  }
+  const footer = chosenOption && (
+    <ChoiceFeedback
+      exercise={exercise}
+      chosenOption={chosenOption}
+      answerLabel={formatOption(word)}
+      onContinue={controller.advanceExercise}
+    />
+  );
 
   return (
-    <ExerciseScreen
-      session={controller.session}
-      footer={chosenOption && renderFeedback(chosenOption)}
-      scrollsToEnd={isAnswered}
-    >
+    <ExerciseScreen controller={controller} footer={footer} scrollsToEnd={isAnswered}>
       <Animated.View entering={FadeIn.duration(durations.normal)} style={styles.question}>
         <ChoicePrompt exercise={exercise} isAnswered={isAnswered} height={promptHeight} />
         <View role="group" aria-label="Options" style={styles.options}>

@@ -9,12 +9,13 @@ import type { ScrollView } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
+import { IconButton } from '@/components/IconButton';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 
 import type { SessionController } from '../../data/usePracticeSession';
-import { isRetryRound, type PracticeSession } from '../../logic/session';
+import { isRetryRound } from '../../logic/session';
 import { computeProgress } from '../../logic/sessionProgress';
 
 export interface ExerciseViewProps<Exercise> {
@@ -23,15 +24,15 @@ export interface ExerciseViewProps<Exercise> {
 }
 
 interface ExerciseScreenProps {
-  session: PracticeSession;
+  controller: SessionController;
   footer?: ReactNode;
   /** Scrolls the content's end into view, above a feedback panel that has just appeared. */
   scrollsToEnd?: boolean;
 }
 
-/** The frame of every exercise: close button, progress bar and counter. */
+/** The frame of every exercise: close button, progress bar, counter and autoplay switch. */
 export function ExerciseScreen({
-  session,
+  controller: { session, autoplay },
   footer,
   scrollsToEnd = false,
   children,
@@ -49,14 +50,26 @@ export function ExerciseScreen({
   const { fraction, wordNumber, roundWordCount } = computeProgress(session);
   const counterText = `${wordNumber} / ${roundWordCount}`;
   const counter = isRetryRound(session) ? (
-    <Badge label={`Again ${counterText}`} tone="warning" icon="refresh" />
+    <Badge label={`Again ${counterText}`} tone="warning" />
   ) : (
     <AppText variant="captionBold" color="textMuted">
       {counterText}
     </AppText>
   );
+  const trailing = (
+    <>
+      {counter}
+      {session.mode !== 'listening' && (
+        <IconButton
+          icon={autoplay.isEnabled ? 'volume-medium' : 'volume-mute'}
+          label={autoplay.isEnabled ? 'Mute answers' : 'Read answers aloud'}
+          onPress={autoplay.toggle}
+        />
+      )}
+    </>
+  );
   const header = (
-    <ScreenHeader leading="close" trailing={counter}>
+    <ScreenHeader leading="close" trailing={trailing}>
       <ProgressBar progress={fraction} label="Session progress" />
     </ScreenHeader>
   );

@@ -12,13 +12,14 @@ import { ExampleSentence } from '@/modules/vocabulary/ui/ExampleSentence';
 import { Headword } from '@/modules/vocabulary/ui/Headword';
 import { SpanishText } from '@/modules/vocabulary/ui/SpanishText';
 
-import { chooseTitleVariant } from './Prompt';
 import { SpeakButtons } from './SpeakButtons';
+import { MAX_TITLE_FONT_SCALE, useTitleVariant } from './useTitleVariant';
 import { WordBackdrop } from './WordBackdrop';
 import { WordPhoto } from './WordPhoto';
 
 export function FlashcardBack({ word }: { word: SavedWord }): ReactElement {
   const headword = formatHeadword(word);
+  const titleVariant = useTitleVariant(headword, true);
   const source = { photo: word.photo, objects: [word] };
   return (
     <>
@@ -38,7 +39,8 @@ export function FlashcardBack({ word }: { word: SavedWord }): ReactElement {
             <SpanishText
               text={headword}
               source={source}
-              variant={chooseTitleVariant(headword, true)}
+              variant={titleVariant}
+              maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
               color="onHero"
               isCentered
             />

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -8,6 +8,7 @@ import { Footer } from '@/components/Footer';
 import { IconButton } from '@/components/IconButton';
 import { durations } from '@/constants/theme';
 import { playOutcomeHaptic, playSelectionHaptic } from '@/lib/feedback/haptics';
+import { useDisplayedWord } from '@/modules/vocabulary/data/photoThumbnails';
 import { formatHeadword } from '@/modules/vocabulary/logic/savedWord';
 
 import type { FlashcardExercise } from '../../logic/exercise';
@@ -19,21 +20,31 @@ import { SwipeCard } from './SwipeCard';
 /** The card rotates as it leaves, so it travels further than one screen width. */
 const EXIT_SCREEN_WIDTHS = 1.3;
 
+/** The grade buttons wait for `revealed`, so that a double tap on "Show answer" grades nothing. */
+type CardPhase = 'hidden' | 'flipping' | 'revealed' | 'graded';
+
 export function FlashcardView({
-  exercise: { word },
-  controller: { session, answerWord, advanceExercise, undoLastAnswer },
+  exercise,
+  controller,
 }: ExerciseViewProps<FlashcardExercise>): ReactElement {
-  const [isRevealed, setIsRevealed] = useState(false);
+  const { session, autoplay, answerWord, advanceExercise, undoLastAnswer } = controller;
+  const word = useDisplayedWord(exercise.word);
+  const [phase, setPhase] = useState<CardPhase>('hidden');
   const offsetX = useSharedValue(0);
   const exitDistance = useWindowDimensions().width * EXIT_SCREEN_WIDTHS;
+  const markRevealed = useCallback(() => setPhase('revealed'), []);
 
   function revealAnswer(): void {
-    setIsRevealed(true);
+    if (phase !== 'hidden') return;
+    setPhase('flipping');
+    autoplay.playWord(word);
     playSelectionHaptic();
     AccessibilityInfo.announceForAccessibility(`${formatHeadword(word)}: ${word.translation}`);
   }
 
   function gradeCard(isCorrect: boolean): void {
+    if (phase === 'graded') return;
+    setPhase('graded');
     answerWord(word.id, isCorrect);
     playOutcomeHaptic(isCorrect ? 'correct' : 'almost');
     offsetX.set(
@@ -48,10 +59,10 @@ export function FlashcardView({
       <IconButton
         icon="arrow-undo"
         label="Undo last answer"
-        isDisabled={session.exerciseIndex === 0}
+        isDisabled={session.exerciseIndex === 0 || phase === 'graded'}
         onPress={undoLastAnswer}
       />
-      {isRevealed ? (
+      {phase === 'revealed' || phase === 'graded' ? (
         <>
           <Button
             label="Not yet"
@@ -68,12 +79,14 @@ export function FlashcardView({
   );
 
   return (
-    <ExerciseScreen session={session} footer={footer}>
+    <ExerciseScreen controller={controller} footer={footer}>
       <SwipeCard
         front={<FlashcardFront word={word} onFlip={revealAnswer} />}
         back={<FlashcardBack word={word} />}
-        isFlipped={isRevealed}
+        isFlipped={phase !== 'hidden'}
+        isSwipeEnabled={phase === 'revealed'}
         offsetX={offsetX}
+        onFlipEnd={markRevealed}
         onSwipe={gradeCard}
       />
     </ExerciseScreen>

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -11,21 +11,24 @@ import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
 import { useColors } from '@/components/themedStyles';
 import { Touchable } from '@/components/Touchable';
-import {
-  type ColorName,
-  durations,
-  radii,
-  sizes,
-  spacing,
-  type TextVariant,
-} from '@/constants/theme';
+import { type ColorName, durations, radii, sizes, spacing } from '@/constants/theme';
 
-import { getLongestWordLength } from '../../logic/textLength';
+import { chooseTextVariant, type TextSizing } from '../../logic/textFit';
 
 export type TileState = 'idle' | 'selected' | 'matched' | 'mismatched';
 
 const SHAKE_OFFSETS = [-7, 7, -4, 0];
 const MATCHED_SCALE = 0.95;
+/** The screen's padding, the column gap and the tile's own padding, per column. */
+const HORIZONTAL_INSET = 38;
+
+const LABEL_SIZING: TextSizing = {
+  candidates: [
+    { variant: 'row', maxLineCount: 2 },
+    { variant: 'label', maxLineCount: 3 },
+  ],
+  fallback: 'captionBold',
+};
 
 const APPEARANCES: Record<
   TileState,
@@ -59,6 +62,8 @@ export function MatchingTile({
 }: MatchingTileProps): ReactElement {
   const colors = useColors();
   const { background, border, text, icon } = APPEARANCES[state];
+  const { width, fontScale } = useWindowDimensions();
+  const lineWidth = (width / 2 - HORIZONTAL_INSET) / fontScale;
   const offsetX = useSharedValue(0);
 
   useEffect(() => {
@@ -82,7 +87,11 @@ export function MatchingTile({
         onPress={onPress}
         style={[styles.tile, { backgroundColor: colors[background], borderColor: colors[border] }]}
       >
-        <AppText variant={chooseLabelVariant(label)} color={text} isCentered>
+        <AppText
+          variant={chooseTextVariant(label, lineWidth, LABEL_SIZING)}
+          color={text}
+          isCentered
+        >
           {label}
         </AppText>
         {icon && (
@@ -93,12 +102,6 @@ export function MatchingTile({
       </Touchable>
     </Animated.View>
   );
-}
-
-/** Returns the largest variant in which `label` fits half of a 320-point screen. */
-function chooseLabelVariant(label: string): TextVariant {
-  if (getLongestWordLength(label) > 14) return 'captionBold';
-  return label.length > 13 ? 'label' : 'row';
 }
 
 const styles = StyleSheet.create({

@@ -10,10 +10,12 @@ import { openWordSheet } from '@/modules/vocabulary/ui/openWordSheet';
 
 import type { MatchingExercise, WordOption } from '../../logic/exercise';
 import { isBoardComplete, type MatchingBoard, matchTiles } from '../../logic/matchingBoard';
+import { listMissedWords } from '../../logic/session';
 import { computeProgress } from '../../logic/sessionProgress';
 import { ExerciseScreen, type ExerciseViewProps } from './ExerciseScreen';
 import { MatchingTile, type TileState } from './MatchingTile';
 import { Prompt } from './Prompt';
+import { WordMeaning } from './WordMeaning';
 
 const MISMATCH_DISPLAY_MS = 700;
 /** Leaves room for the heading and the feedback panel. */
@@ -49,6 +51,7 @@ export function MatchingView({
       [side]: keptSelection[side] === tile ? undefined : tile,
     };
     const { spanish, meaning } = nextSelection;
+    if (side === 'spanish' && spanish) controller.autoplay.playWord(spanish);
     if (!spanish || !meaning) {
       playSelectionHaptic();
       setSelection(nextSelection);
@@ -85,19 +88,28 @@ export function MatchingView({
     );
   }
 
-  const { exerciseNumber, roundExerciseCount } = computeProgress(controller.session);
+  const { session } = controller;
+  const { exerciseNumber, roundExerciseCount } = computeProgress(session);
   const boardLabel =
     roundExerciseCount > 1 ? ` · Board ${exerciseNumber} of ${roundExerciseCount}` : '';
+  const missedWords = listMissedWords(
+    exercise.words,
+    session.answers.filter((answer) => answer.exerciseIndex === session.exerciseIndex),
+  );
   const footer = isComplete && (
     <FeedbackPanel
       outcome="correct"
       title="All matched"
       actions={<Button label="Continue" onPress={controller.advanceExercise} />}
-    />
+    >
+      {missedWords.map((word) => (
+        <WordMeaning key={word.id} word={word} />
+      ))}
+    </FeedbackPanel>
   );
 
   return (
-    <ExerciseScreen session={controller.session} footer={footer}>
+    <ExerciseScreen controller={controller} footer={footer}>
       <Prompt instruction={`Matching${boardLabel}`} text="Tap the pairs" />
       <View style={styles.board}>
         {exercise.spanishTiles.map((spanishTile, index) => {

@@ -2,17 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { spacing, type TextVariant } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 
-import { getLongestWordLength } from '../../logic/textLength';
-
-const MAX_TITLE_FONT_SCALE = 1.4;
-
-/** Returns the largest variant in which `text` fits a card on a 320-point screen. */
-export function chooseTitleVariant(text: string, hasWholePanel = false): TextVariant {
-  if (hasWholePanel && text.length <= 12) return 'display';
-  return text.length <= 22 && getLongestWordLength(text) <= 14 ? 'title' : 'heading';
-}
+import { MAX_TITLE_FONT_SCALE, useTitleVariant } from './useTitleVariant';
 
 export interface PromptProps {
   instruction: string;
@@ -28,8 +20,9 @@ export function Prompt({
   text,
   isSpanish,
   isCentered,
-  isOnHero,
+  isOnHero = false,
 }: PromptProps): ReactElement {
+  const titleVariant = useTitleVariant(text, isOnHero);
   return (
     <View style={styles.prompt}>
       <AppText
@@ -41,7 +34,7 @@ export function Prompt({
       </AppText>
       <AppText
         role="heading"
-        variant={chooseTitleVariant(text, isCentered && isOnHero)}
+        variant={titleVariant}
         color={isOnHero ? 'onHero' : 'text'}
         isCentered={isCentered}
         isSpanish={isSpanish}

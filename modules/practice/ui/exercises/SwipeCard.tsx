@@ -24,9 +24,12 @@ const TILT_DEGREES_PER_POINT = 0.04;
 interface SwipeCardProps {
   front: ReactNode;
   back: ReactNode;
-  /** Turns the card to `back`, and enables swiping. */
+  /** Turns the card to `back`. */
   isFlipped: boolean;
+  isSwipeEnabled: boolean;
   offsetX: SharedValue<number>;
+  /** Must be referentially stable: a new function restarts the flip. */
+  onFlipEnd: () => void;
   onSwipe: (isRightward: boolean) => void;
 }
 
@@ -34,7 +37,9 @@ export function SwipeCard({
   front,
   back,
   isFlipped,
+  isSwipeEnabled,
   offsetX,
+  onFlipEnd,
   onSwipe,
 }: SwipeCardProps): ReactElement {
   const styles = useStyles();
@@ -51,13 +56,13 @@ export function SwipeCard({
           scheduleOnRN(setShowsBack, true),
         ),
         withTiming(-90, { duration: 0 }),
-        withTiming(0, { duration, easing: Easing.out(Easing.quad) }),
+        withTiming(0, { duration, easing: Easing.out(Easing.quad) }, () => scheduleOnRN(onFlipEnd)),
       ),
     );
-  }, [flipDegrees, isFlipped]);
+  }, [flipDegrees, isFlipped, onFlipEnd]);
 
   const swipe = Gesture.Pan()
-    .enabled(isFlipped)
+    .enabled(isSwipeEnabled)
     .activeOffsetX([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])
     .onUpdate(({ translationX }) => offsetX.set(translationX))
     .onEnd(({ translationX, velocityX }, isCompleted) => {
@@ -90,10 +95,10 @@ export function SwipeCard({
         <Animated.View style={[styles.card, cardStyle]}>
           {showsBack ? back : front}
           <Animated.View aria-hidden style={[styles.hint, styles.rightHint, rightHintStyle]}>
-            <Badge label="Knew it" icon="checkmark-circle" />
+            <Badge label="I knew it" icon="checkmark-circle" />
           </Animated.View>
           <Animated.View aria-hidden style={[styles.hint, styles.leftHint, leftHintStyle]}>
-            <Badge label="Still learning" icon="refresh" tone="warning" />
+            <Badge label="Not yet" icon="refresh" tone="warning" />
           </Animated.View>
         </Animated.View>
       </GestureDetector>

@@ -4,14 +4,14 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { useLayoutSize } from '@/components/useLayoutSize';
 import { durations, spacing } from '@/constants/theme';
+import { useDisplayedWord } from '@/modules/vocabulary/data/photoThumbnails';
 import { formatHeadword } from '@/modules/vocabulary/logic/savedWord';
-import { SpanishText } from '@/modules/vocabulary/ui/SpanishText';
 
-import { findFormsInExample, hideWordInExample } from '../../logic/exampleSentence';
 import type { TypingExercise } from '../../logic/exercise';
 import { AudioPrompt } from './AudioPrompt';
 import { Prompt } from './Prompt';
 import { WordBackdrop } from './WordBackdrop';
+import { WordExample } from './WordExample';
 import { WordPhoto } from './WordPhoto';
 
 /** The prompt grows into free space up to this height, at the default text size. */
@@ -45,7 +45,8 @@ export function TypingPrompt({ exercise, isAnswered }: TypingPromptProps): React
   );
 }
 
-function MeaningPrompt({ exercise: { word }, isAnswered }: TypingPromptProps): ReactElement {
+function MeaningPrompt({ exercise, isAnswered }: TypingPromptProps): ReactElement {
+  const word = useDisplayedWord(exercise.word);
   const [size, measurePrompt] = useLayoutSize();
   const isStacked = size !== null && size.height >= MIN_STACKED_HEIGHT;
   // The focus stays in the field, so a screen reader would not reach the new prompt by itself.
@@ -54,25 +55,20 @@ function MeaningPrompt({ exercise: { word }, isAnswered }: TypingPromptProps): R
   }, [word.translation]);
 
   const isOnHero = word.photo === null;
-  const example = isAnswered ? word.example : hideWordInExample(word);
   const text = (
-    <View style={!isStacked && styles.sideText}>
+    <View style={(isOnHero || !isStacked) && styles.sideText}>
       <Prompt
         instruction="Type in Spanish"
         text={word.translation}
         isOnHero={isOnHero}
         isCentered={isOnHero}
       />
-      {example ? (
-        <SpanishText
-          text={example}
-          source={{ photo: word.photo, objects: [word] }}
-          boldWords={findFormsInExample(word)}
-          isTappable={isAnswered}
-          isCentered={isOnHero}
-          color={isOnHero ? 'onHeroMuted' : 'textMuted'}
-        />
-      ) : null}
+      <WordExample
+        word={word}
+        isWordHidden={!isAnswered}
+        isCentered={isOnHero}
+        color={isOnHero ? 'onHeroMuted' : 'textMuted'}
+      />
     </View>
   );
 

@@ -36,6 +36,7 @@ export function TypingView({ exercise, controller, savedWords }: TypingViewProps
     setAttempts([...attempts, { typedAnswer, verdict }]);
     if (isFinalVerdict(verdict)) {
       controller.answerWord(exercise.word.id, verdict.kind !== 'incorrect');
+      if (exercise.kind === 'typing') controller.autoplay.playWord(exercise.word);
     }
     if (verdict.kind === 'synonym') setDraft('');
     fieldRef.current?.focus();
@@ -82,7 +83,7 @@ export function TypingView({ exercise, controller, savedWords }: TypingViewProps
   );
 
   return (
-    <ExerciseScreen session={controller.session} footer={footer} scrollsToEnd={attempts.length > 0}>
+    <ExerciseScreen controller={controller} footer={footer} scrollsToEnd={attempts.length > 0}>
       <TypingPrompt
         key={controller.session.exerciseIndex}
         exercise={exercise}

@@ -13,7 +13,7 @@ import { useSavedWords } from '@/modules/vocabulary/data/useSavedWords';
 import type { SavedWord } from '@/modules/vocabulary/logic/savedWord';
 import { countWords } from '@/modules/vocabulary/logic/wordStatus';
 
-import { useCommonWords } from '../../data/useCommonWords';
+import { useOfflinePrefetch } from '../../data/useOfflinePrefetch';
 import { type PracticeMode, requiresPremium } from '../../logic/exercise';
 import { forecastReviews } from '../../logic/forecast';
 import { parsePracticeParams } from '../../logic/practiceParams';
@@ -43,8 +43,7 @@ function ModePicker({ words }: { words: readonly SavedWord[] }): ReactElement {
   const isPremium = useIsPremium();
   // Renders again at midnight, when more words become due.
   useToday();
-  // Caches the common words' meanings before a session needs them.
-  useCommonWords();
+  useOfflinePrefetch(words);
 
   const now = new Date();
   const requestedWords = filterScopeWords(words, requestedScope, now);
