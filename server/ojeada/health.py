@@ -22,6 +22,7 @@ class DatabaseUnavailableError(ApiError):
     message = "Ojeada is unavailable right now. Please try again in a moment."
 
 
+@router.head("/health", include_in_schema=False)
 @router.get("/health")
 async def get_health(session: DatabaseSession) -> Health:
     try:

@@ -1,16 +1,21 @@
 """Configuration from the environment or server/.env. See docs/configuration.md."""
 
+import json
 from pathlib import Path
-from typing import Any, Literal, TypeVar
+from typing import Annotated, Any, Literal, TypeVar
 
-from pydantic import Field, SecretStr, ValidationError, model_validator
-from pydantic_settings import BaseSettings, SettingsConfigDict, SettingsError
+from pydantic import BeforeValidator, Field, SecretStr, ValidationError, model_validator
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 from ojeada.enums import VoiceId
 
 SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
 
 HTTP_URL_PATTERN = r"^https?://"
+
+
+def parse_json(value: object) -> object:
+    return json.loads(value) if isinstance(value, str) else value
 
 
 class EnvironmentSettings(BaseSettings):
@@ -20,7 +25,12 @@ class EnvironmentSettings(BaseSettings):
     @classmethod
     def drop_empty_values(cls, values: dict[str, Any]) -> dict[str, Any]:
         """An empty environment variable selects the default, even if server/.env has a value."""
-        return {name: value for name, value in values.items() if value != ""}
+        # A value that was read from a secret file often ends with a line break.
+        stripped_values = {
+            name: value.strip() if isinstance(value, str) else value
+            for name, value in values.items()
+        }
+        return {name: value for name, value in stripped_values.items() if value != ""}
 
 
 class DatabaseSettings(EnvironmentSettings):
@@ -32,6 +42,8 @@ class ModelSettings(EnvironmentSettings):
     llm_api_key: SecretStr
     llm_model: str
     llm_timeout_seconds: float = Field(default=45, gt=0)
+    # Includes reasoning tokens, so the default is far above the longest answer.
+    llm_max_tokens: int = Field(default=8192, gt=0)
 
 
 class Settings(DatabaseSettings, ModelSettings):
@@ -41,7 +53,7 @@ class Settings(DatabaseSettings, ModelSettings):
     speech_base_url: str | None = Field(default=None, pattern=HTTP_URL_PATTERN)
     speech_api_key: SecretStr | None = None
     speech_model: str = "tts-1"
-    speech_voices: dict[VoiceId, str] = Field(
+    speech_voices: Annotated[dict[VoiceId, str], NoDecode, BeforeValidator(parse_json)] = Field(
         default={
             VoiceId.LUCIA: "nova",
             VoiceId.MATEO: "onyx",
@@ -69,8 +81,6 @@ def load_settings(settings_type: type[SettingsType], **overrides: Any) -> Settin
     """Load `settings_type`, or exit with one line that names each missing or invalid variable."""
     try:
         return settings_type(**overrides)
-    except SettingsError as error:
-        raise SystemExit(f"Invalid JSON: {error} (see docs/configuration.md).") from None
     except ValidationError as error:
         problems = "; ".join(
             f"{str(detail['loc'][0]).upper()} "

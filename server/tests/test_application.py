@@ -90,6 +90,10 @@ async def test_pool_recovers_after_postgresql_closes_its_connections(client, dat
     assert (await client.get("/health")).json() == {"status": "ok"}
 
 
+async def test_health_answers_the_head_requests_of_uptime_monitors(client):
+    assert (await client.head("/health")).status_code == 200
+
+
 async def test_health_is_503_while_the_database_refuses_connections(client, database_url):
     alter_database = f"ALTER DATABASE {get_database_name(database_url)} ALLOW_CONNECTIONS"
     await execute_on_server(database_url, f"{alter_database} false")

@@ -1,6 +1,6 @@
 import pytest
 
-from ojeada.settings import Settings, load_settings
+from ojeada.settings import ModelSettings, Settings, load_settings
 
 
 @pytest.fixture(autouse=True)
@@ -30,5 +30,21 @@ def test_short_jwt_secret_is_refused_without_being_printed(monkeypatch):
 def test_speech_voices_that_are_not_json_are_named(monkeypatch):
     monkeypatch.setenv("SPEECH_VOICES", "nova")
 
-    with pytest.raises(SystemExit, match="speech_voices"):
+    with pytest.raises(SystemExit, match="SPEECH_VOICES is invalid"):
         load_settings(Settings, _env_file=None)
+
+
+def test_empty_speech_voices_select_the_default(monkeypatch, settings):
+    monkeypatch.setenv("SPEECH_VOICES", "")
+
+    reloaded = Settings(_env_file=None, **settings.model_dump(exclude={"speech_voices"}))
+
+    assert reloaded.speech_voices == settings.speech_voices
+
+
+def test_api_key_loses_its_trailing_line_break(monkeypatch):
+    monkeypatch.setenv("LLM_API_KEY", "key\n")
+
+    settings = ModelSettings(_env_file=None, llm_base_url="http://model.test", llm_model="any")
+
+    assert settings.llm_api_key.get_secret_value() == "key"

@@ -11,7 +11,11 @@ from ojeada.enums import Goal, Interest, Level, NativeLanguage, VoiceId
 from ojeada.schemas import ApiModel, RequestModel
 from ojeada.streaks.schemas import StreakSummary
 
-list_timezones = cache(available_timezones)
+
+@cache
+def list_timezones() -> set[str]:
+    # "localtime" is the server's own zone, and "Factory" is a placeholder.
+    return available_timezones() - {"localtime", "Factory"}
 
 
 def validate_timezone(timezone: str) -> str:

@@ -117,3 +117,11 @@ async def test_token_signed_with_another_secret_is_rejected(client, learner):
     response = await client.get("/me", headers={"Authorization": f"Bearer {token}"})
 
     assert response.status_code == 401
+
+
+async def test_password_matches_in_either_unicode_composition(client):
+    await client.post("/auth/account", json=CREDENTIALS | {"password": "contraseña"})
+
+    response = await sign_in(client, CREDENTIALS["email"], "contrasen\u0303a")
+
+    assert response.status_code == 200
