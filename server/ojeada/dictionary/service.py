@@ -1,5 +1,4 @@
 import re
-import unicodedata
 
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
@@ -12,6 +11,7 @@ from ojeada.dictionary.tasks import DICTIONARY_TASK, DictionaryInput, Dictionary
 from ojeada.llm.batches import generate_batches, split_batches
 from ojeada.llm.client import ModelClient
 from ojeada.quotas.budgets import spend_model_calls
+from ojeada.text import normalize_line
 
 BATCH_SIZE = 15
 
@@ -21,7 +21,7 @@ _DEFINABLE_FORM = re.compile(r"[a-zà-öø-ÿ]+(?:[ '-][a-zà-öø-ÿ]+){0,2}")
 
 
 def normalize_form(form: str) -> str:
-    return " ".join(unicodedata.normalize("NFC", form).lower().split())
+    return normalize_line(form).lower()
 
 
 async def look_up_forms(

@@ -1,13 +1,27 @@
 """The model calls that fill the shared dictionary and translation caches."""
 
-from typing import Self
+import re
+from typing import Annotated, Self
 
 from pydantic import BaseModel, ConfigDict, ValidationInfo, field_validator, model_validator
 
+from ojeada.dictionary.schemas import MAX_FORM_COUNT
 from ojeada.enums import Article, Gender, NativeLanguage, PartOfSpeech
-from ojeada.llm.task import ModelInput, ModelOutput, ModelTask, OptionalText, Text
+from ojeada.llm.task import ModelInput, ModelOutput, ModelTask, OptionalText, Text, keep_valid_items
 
 MAX_SENSE_COUNT = 3
+
+_LEADING_ARTICLE = re.compile(r"^(el|la|los|las|una?)\s+", re.IGNORECASE)
+# "el" implies no gender, because of feminine nouns such as "el agua".
+ARTICLE_GENDERS = {
+    Article.LA: Gender.FEMININE,
+    Article.LAS: Gender.FEMININE,
+    Article.LOS: Gender.MASCULINE,
+}
+
+
+def remove_article(noun: str) -> str:
+    return _LEADING_ARTICLE.sub("", noun)
 
 
 class DictionaryInput(ModelInput):
@@ -27,7 +41,8 @@ class SenseOutput(ModelOutput):
         if self.part_of_speech is not PartOfSpeech.NOUN:
             self.article = self.gender = None
         elif self.article:
-            self.lemma = self.lemma.removeprefix(f"{self.article} ")
+            self.lemma = remove_article(self.lemma)
+            self.gender = ARTICLE_GENDERS.get(self.article, self.gender)
         return self
 
 
@@ -42,7 +57,7 @@ class EntryOutput(ModelOutput):
 
 
 class DictionaryOutput(ModelOutput):
-    entries: list[EntryOutput]
+    entries: Annotated[list[EntryOutput], keep_valid_items(1, MAX_FORM_COUNT)]
 
 
 class TranslationSource(BaseModel):

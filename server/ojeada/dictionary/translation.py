@@ -1,7 +1,7 @@
 """Translating the product's English glosses into a native language, once for all learners."""
 
 import hashlib
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
@@ -13,6 +13,7 @@ from ojeada.dictionary.models import CachedTranslation
 from ojeada.dictionary.tasks import TRANSLATION_TASK, TranslationInput, TranslationSource
 from ojeada.enums import NativeLanguage
 from ojeada.llm.batches import generate_batches, split_batches
+from ojeada.llm.claims import hold_claim
 from ojeada.llm.client import get_model_client
 from ojeada.quotas.budgets import spend_model_calls
 
@@ -31,16 +32,24 @@ async def translate_texts(
         return [source.english for source in sources]
     hashes = {source: _hash_source(source) for source in sources}
     async with context.session_factory() as session:
-        cached = await session.exec(
-            select(CachedTranslation.source_hash, CachedTranslation.text).where(
-                CachedTranslation.language == language,
-                col(CachedTranslation.source_hash).in_(hashes.values()),
-            )
-        )
-        texts_by_hash = dict(cached.all())
-        if uncached := [source for source, key in hashes.items() if key not in texts_by_hash]:
-            texts_by_hash |= await _translate_and_store(context, session, user, uncached, language)
-    return [texts_by_hash[hashes[source]] for source in sources]
+        texts = await _load_cached_texts(session, hashes.values(), language)
+        if len(texts) < len(hashes):
+            claim_key = hashlib.sha256("".join([language, *hashes.values()]).encode()).hexdigest()
+            async with hold_claim(session, claim_key, context.settings.llm_timeout_seconds):
+                texts = await _load_cached_texts(session, hashes.values(), language)
+                if uncached := [source for source, key in hashes.items() if key not in texts]:
+                    texts |= await _translate_and_store(context, session, user, uncached, language)
+    return [texts[hashes[source]] for source in sources]
+
+
+async def _load_cached_texts(
+    session: AsyncSession, source_hashes: Iterable[str], language: NativeLanguage
+) -> dict[str, str]:
+    statement = select(CachedTranslation.source_hash, CachedTranslation.text).where(
+        CachedTranslation.language == language,
+        col(CachedTranslation.source_hash).in_(source_hashes),
+    )
+    return dict((await session.exec(statement)).all())
 
 
 async def _translate_and_store(

@@ -52,8 +52,11 @@ class UsageCounter:
 
     async def count_response(self, response: httpx.Response) -> None:
         self.call_count += 1
+        await response.aread()
+        if not response.is_success:
+            typer.echo(f"HTTP status {response.status_code}: {response.text[:500]}")
         try:
-            usage = _UsageReport.model_validate_json(await response.aread()).usage
+            usage = _UsageReport.model_validate_json(response.content).usage
         except ValidationError:
             return  # Error responses, and some servers, report no usage.
         self.prompt_token_count += usage.prompt_tokens

@@ -1,16 +1,16 @@
 """The three concurrent model calls that write a lesson.
 
-Validators trim surplus items and reject only content that cannot be played or is unfair.
+Validators drop surplus and invalid items, and reject an answer only if it cannot be played.
 """
 
 import re
 from collections.abc import Sequence
-from typing import Self
+from typing import Annotated, Self
 
 from pydantic import BaseModel, field_validator, model_validator
 
 from ojeada.lessons.tiles import split_tiles
-from ojeada.llm.task import ModelOutput, ModelTask, Text, trim_items
+from ojeada.llm.task import ModelOutput, ModelTask, Text, keep_valid_items, trim_items
 from ojeada.teaching.learner import LearnerInput, Scene
 from ojeada.tutor.tasks import UtteranceOutput
 
@@ -20,10 +20,17 @@ MAX_READING_WORD_COUNT = 250
 MAX_TILE_COUNT = 20
 
 
-def _require_distinct_options(answers: Sequence[str], distractors: Sequence[str]) -> None:
-    options = [*{answer.casefold() for answer in answers}, *map(str.casefold, distractors)]
-    if len(set(options)) < len(options):
+def _select_distractors(answers: Sequence[str], distractors: Sequence[str]) -> list[str]:
+    """Return two or three `distractors` that differ from each other and from every answer."""
+    used_options = {answer.casefold() for answer in answers}
+    selected = []
+    for distractor in distractors:
+        if distractor.casefold() not in used_options:
+            used_options.add(distractor.casefold())
+            selected.append(distractor)
+    if len(selected) < 2:
         raise ValueError("distractors must differ from each other and from every answer")
+    return selected[:3]
 
 
 class TopicContext(BaseModel):
@@ -49,18 +56,12 @@ class GapItemOutput(ModelOutput):
         if len(GAP.findall(self.sentence)) != 1:
             raise ValueError("sentence must contain exactly one ___")
         self.answers = trim_items(self.answers, 1, 6)
-        self.distractors = trim_items(self.distractors, 2, 3)
-        _require_distinct_options(self.answers, self.distractors)
+        self.distractors = _select_distractors(self.answers, self.distractors)
         return self
 
 
 class GapFillOutput(ModelOutput):
-    items: list[GapItemOutput]
-
-    @field_validator("items")
-    @classmethod
-    def trim_gap_items(cls, items: list[GapItemOutput]) -> list[GapItemOutput]:
-        return trim_items(items, 4, 6)
+    items: Annotated[list[GapItemOutput], keep_valid_items(4, 6)]
 
 
 class QuestionOutput(ModelOutput):
@@ -70,15 +71,14 @@ class QuestionOutput(ModelOutput):
 
     @model_validator(mode="after")
     def require_playable_question(self) -> Self:
-        self.distractors = trim_items(self.distractors, 2, 3)
-        _require_distinct_options([self.answer], self.distractors)
+        self.distractors = _select_distractors([self.answer], self.distractors)
         return self
 
 
 class ReadingOutput(ModelOutput):
     title: Text
     text: Text
-    questions: list[QuestionOutput]
+    questions: Annotated[list[QuestionOutput], keep_valid_items(3, 3)]
 
     @field_validator("text")
     @classmethod
@@ -87,11 +87,6 @@ class ReadingOutput(ModelOutput):
         if not MIN_READING_WORD_COUNT <= word_count <= MAX_READING_WORD_COUNT:
             raise ValueError(f"text must have 60 to 200 words, got {word_count}")
         return text
-
-    @field_validator("questions")
-    @classmethod
-    def trim_questions(cls, questions: list[QuestionOutput]) -> list[QuestionOutput]:
-        return trim_items(questions, 3, 3)
 
 
 class SentenceOutput(ModelOutput):
@@ -112,14 +107,9 @@ class SentenceOutput(ModelOutput):
 
 
 class SpeakingOutput(ModelOutput):
-    sentences: list[SentenceOutput]
+    sentences: Annotated[list[SentenceOutput], keep_valid_items(3, 3)]
     describe: UtteranceOutput
     opener: UtteranceOutput
-
-    @field_validator("sentences")
-    @classmethod
-    def trim_sentences(cls, sentences: list[SentenceOutput]) -> list[SentenceOutput]:
-        return trim_items(sentences, 3, 3)
 
 
 GAP_FILL_TASK = ModelTask("lessons/prompts/gap_fill.md", LessonInput, GapFillOutput)

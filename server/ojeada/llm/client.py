@@ -4,15 +4,15 @@ import asyncio
 import base64
 import json
 import logging
-import re
 from dataclasses import dataclass
 
 import httpx
-from pydantic import BaseModel, Field, ValidationError
+from pydantic import BaseModel
 from pydantic_core import to_json
 
 from ojeada.context import AppContext
-from ojeada.llm.errors import ModelError, ModelRefusalError, ModelTimeoutError
+from ojeada.llm.completion import AttemptError, parse_completion
+from ojeada.llm.errors import ModelError, ModelTimeoutError
 from ojeada.llm.retry_after import parse_retry_after
 from ojeada.llm.task import InputT, ModelTask, OutputT
 from ojeada.settings import ModelSettings
@@ -20,36 +20,8 @@ from ojeada.settings import ModelSettings
 logger = logging.getLogger(__name__)
 
 ATTEMPT_COUNT = 2
-# Includes reasoning tokens, so it is far above the longest answer.
-MAX_COMPLETION_TOKENS = 8192
 # A longer Retry-After would use up the deadline that the retry needs.
 MAX_RETRY_DELAY_SECONDS = 10
-
-_CODE_FENCE = re.compile(r"```(?:json)?(.*)```", re.DOTALL | re.IGNORECASE)
-
-
-class _Message(BaseModel):
-    content: str | None = None
-    refusal: str | None = None
-
-
-class _Choice(BaseModel):
-    message: _Message
-    finish_reason: str | None = None
-
-
-class _Completion(BaseModel):
-    choices: list[_Choice] = Field(min_length=1)
-
-
-@dataclass
-class _AttemptError(Exception):
-    """A failed attempt. `reason` is logged, so it holds no learner or model text."""
-
-    reason: str
-    is_invalid_output: bool = False
-    is_retryable: bool = True
-    retry_delay_seconds: float = 0
 
 
 @dataclass(frozen=True)
@@ -81,8 +53,8 @@ class ModelClient:
         for attempt_number in range(1, ATTEMPT_COUNT + 1):
             try:
                 response = await self._post_completion(task, prompt, document, jpeg)
-                return _parse_output(response, task, document)
-            except _AttemptError as error:
+                return parse_completion(response.content, task, document)
+            except AttemptError as error:
                 logger.warning("%s attempt %d failed: %s", task.name, attempt_number, error.reason)
                 if not error.is_retryable or attempt_number == ATTEMPT_COUNT:
                     break
@@ -104,7 +76,7 @@ class ModelClient:
                 "type": "json_schema",
                 "json_schema": {"name": task.name, "strict": True, "schema": task.json_schema},
             },
-            "max_completion_tokens": MAX_COMPLETION_TOKENS,
+            "max_completion_tokens": self.settings.llm_max_tokens,
         }
         try:
             response = await self.http_client.post(
@@ -118,11 +90,11 @@ class ModelClient:
                 timeout=None,
             )
         except httpx.RequestError as error:
-            raise _AttemptError(type(error).__name__) from error
+            raise AttemptError(type(error).__name__) from error
         if not response.is_success:
             delay_seconds = parse_retry_after(response.headers.get("Retry-After"))
             is_transient = response.is_server_error or response.status_code in (408, 429)
-            raise _AttemptError(
+            raise AttemptError(
                 f"HTTP status {response.status_code}",
                 is_retryable=is_transient and delay_seconds <= MAX_RETRY_DELAY_SECONDS,
                 retry_delay_seconds=delay_seconds,
@@ -140,31 +112,3 @@ def _build_user_content(document: BaseModel, jpeg: bytes | None) -> object:
         return text
     url = f"data:image/jpeg;base64,{base64.b64encode(jpeg).decode()}"
     return [{"type": "text", "text": text}, {"type": "image_url", "image_url": {"url": url}}]
-
-
-def _parse_output(
-    response: httpx.Response, task: ModelTask[InputT, OutputT], document: InputT
-) -> OutputT:
-    try:
-        choice = _Completion.model_validate_json(response.content).choices[0]
-    except ValidationError:
-        raise _AttemptError("the response body is not a chat completion") from None
-    if choice.message.refusal or choice.finish_reason == "content_filter":
-        raise ModelRefusalError
-    if choice.finish_reason == "length":
-        raise _AttemptError("the answer exceeded the token limit", is_invalid_output=True)
-    content = (choice.message.content or "").strip()
-    if not content.startswith("{") and (fenced := _CODE_FENCE.search(content)):
-        content = fenced[1]
-    try:
-        return task.output_type.model_validate_json(content, context=document)
-    except ValidationError as error:
-        raise _AttemptError(_summarize_errors(error), is_invalid_output=True) from None
-
-
-def _summarize_errors(error: ValidationError) -> str:
-    """Return the first errors' paths and messages, without the rejected values."""
-    return "; ".join(
-        f"{'.'.join(map(str, detail['loc'])) or 'answer'}: {detail['msg']}"
-        for detail in error.errors()[:5]
-    )

@@ -5,7 +5,16 @@ from functools import cached_property
 from typing import Annotated, Generic, TypeVar
 
 from jinja2 import Environment, PackageLoader, StrictUndefined
-from pydantic import AfterValidator, BaseModel, ConfigDict
+from pydantic import (
+    AfterValidator,
+    BaseModel,
+    ConfigDict,
+    ValidationError,
+    ValidatorFunctionWrapHandler,
+    WrapValidator,
+)
+
+from ojeada.text import normalize_characters
 
 _templates = Environment(
     loader=PackageLoader("ojeada", ""),
@@ -27,9 +36,27 @@ def trim_items(items: list[ItemT], minimum: int, maximum: int) -> list[ItemT]:
     return items[:maximum]
 
 
+def keep_valid_items(minimum: int, maximum: int) -> WrapValidator:
+    """For list fields: like `trim_items`, after dropping invalid items if `minimum` remain."""
+
+    def validate_items(items: list[object], validate: ValidatorFunctionWrapHandler) -> object:
+        try:
+            valid_items = validate(items)
+        except ValidationError as error:
+            invalid_indexes = {detail["loc"][0] for detail in error.errors() if detail["loc"]}
+            if not invalid_indexes or len(items) - len(invalid_indexes) < minimum:
+                raise
+            valid_items = validate(
+                [item for index, item in enumerate(items) if index not in invalid_indexes]
+            )
+        return trim_items(valid_items, minimum, maximum)
+
+    return WrapValidator(validate_items)
+
+
 def _clean_text(text: str) -> str:
     # PostgreSQL cannot store NUL in text or jsonb.
-    return text.replace("\x00", "").strip()
+    return normalize_characters(text.replace("\x00", ""))
 
 
 def _require_text(text: str) -> str:

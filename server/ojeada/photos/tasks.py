@@ -4,6 +4,7 @@ from typing import Literal, Self
 
 from pydantic import field_validator, model_validator
 
+from ojeada.dictionary.tasks import ARTICLE_GENDERS, remove_article
 from ojeada.enums import Article, Gender
 from ojeada.llm.task import ModelOutput, ModelTask, OptionalText, Text
 from ojeada.teaching.learner import LearnerInput
@@ -31,8 +32,9 @@ class ObjectOutput(ModelOutput):
         return position if is_inside else None
 
     @model_validator(mode="after")
-    def remove_article_from_lemma(self) -> Self:
-        self.lemma = self.lemma.removeprefix(f"{self.article} ")
+    def normalize_noun(self) -> Self:
+        self.lemma = remove_article(self.lemma).lower()
+        self.gender = ARTICLE_GENDERS.get(self.article, self.gender)
         return self
 
 
@@ -41,6 +43,13 @@ class PhotoAnalysisOutput(ModelOutput):
     title: OptionalText
     description: OptionalText
     objects: list[ObjectOutput]
+
+    @model_validator(mode="before")
+    @classmethod
+    def ignore_content_when_refused(cls, answer: object) -> object:
+        if isinstance(answer, dict) and answer.get("status") != "ok":
+            return answer | {"title": "", "description": "", "objects": []}
+        return answer
 
     @field_validator("objects")
     @classmethod

@@ -1,7 +1,6 @@
 import asyncio
 import hashlib
 import json
-import unicodedata
 from datetime import timedelta
 from pathlib import Path
 
@@ -17,6 +16,7 @@ from ojeada.media import write_file_atomically
 from ojeada.quotas.budgets import spend_model_calls
 from ojeada.speech.client import SPEECH_TIMEOUT_SECONDS, synthesize_speech
 from ojeada.speech.models import CachedAudio
+from ojeada.text import normalize_line
 
 # Replays within this period do not write to the database.
 LAST_USE_RESOLUTION = timedelta(days=1)
@@ -33,7 +33,7 @@ async def get_or_synthesize_audio(
     settings = context.settings
     if settings.speech_base_url is None:
         raise NotFoundError("This server has no teacher audio.", code="speech_unavailable")
-    text = " ".join(unicodedata.normalize("NFC", text).split())
+    text = normalize_line(text)
     voice = settings.speech_voices[voice_id]
     key = hashlib.sha256(json.dumps([settings.speech_model, voice, text]).encode()).hexdigest()
     path = get_audio_path(settings.media_directory, key)

@@ -46,7 +46,7 @@ class ChatThread(SQLModel, table=True):
     id: UUID = Field(primary_key=True)
     user_id: UUID = Field(foreign_key="user.id", ondelete="CASCADE")
     lesson_id: UUID | None = Field(
-        default=None, foreign_key="lesson.id", ondelete="SET NULL", index=True
+        default=None, foreign_key="lesson.id", ondelete="CASCADE", index=True
     )
     title: str
     message_count: int = 0

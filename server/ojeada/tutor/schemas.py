@@ -1,4 +1,3 @@
-import unicodedata
 from datetime import datetime
 from typing import Annotated
 from uuid import UUID
@@ -9,14 +8,22 @@ from pydantic import AfterValidator, StringConstraints
 from ojeada.accounts.models import User
 from ojeada.clock import get_current_time
 from ojeada.schemas import ApiModel, DeviceTime, RequestModel
+from ojeada.text import normalize_characters
 from ojeada.tutor.models import ChatRole
 
 MAX_LEARNER_TEXT_LENGTH = 1000
 
+
+def normalize_learner_text(text: str) -> str:
+    if normalized_text := normalize_characters(text):
+        return normalized_text
+    raise ValueError("must not be blank")
+
+
 LearnerText = Annotated[
     str,
     StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_LEARNER_TEXT_LENGTH),
-    AfterValidator(lambda text: unicodedata.normalize("NFC", text)),
+    AfterValidator(normalize_learner_text),
 ]
 
 

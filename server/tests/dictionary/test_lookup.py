@@ -1,3 +1,4 @@
+import asyncio
 from itertools import product
 
 import pytest
@@ -9,6 +10,7 @@ from ojeada.dictionary.tasks import TranslationSource
 from ojeada.dictionary.translation import translate_texts
 from ojeada.enums import NativeLanguage
 from ojeada.llm.errors import ModelError
+from tests.pipeline.outputs import build_dictionary
 from tests.pipeline.scripted_model import build_completion
 
 DICTIONARY = "DictionaryOutput"
@@ -110,6 +112,24 @@ async def test_text_is_translated_once_for_all_learners(context, learner, premiu
 
     assert texts == ["fr:glass", "fr:glass"]
     assert model.count_requests(TRANSLATION) == 1
+
+
+async def test_concurrent_requests_share_one_translation(context, learner, model):
+    await asyncio.gather(
+        *(translate_texts(context, learner.user, [GLASS], NativeLanguage.FRENCH) for _ in range(5))
+    )
+
+    assert model.count_requests(TRANSLATION) == 1
+
+
+async def test_invalid_entry_does_not_lose_the_rest_of_its_batch(client, learner, model):
+    answer = build_dictionary({"native_language": "en", "forms": ["el", "taza"]})
+    answer["entries"][0]["senses"][0]["part_of_speech"] = "article"
+    model.queue_answers(DICTIONARY, answer)
+
+    response = await look_up(client, learner, "el", "taza")
+
+    assert [entry["form"] for entry in response.json()["entries"]] == ["taza"]
 
 
 async def test_two_senses_of_one_english_word_are_cached_apart(context, learner, model):

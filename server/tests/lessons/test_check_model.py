@@ -29,3 +29,11 @@ async def test_failure_is_counted_and_the_next_photo_still_runs(check_two_photos
 
     assert await check_two_photos() == 1
     assert "1 of 2 photos passed." in capsys.readouterr().out
+
+
+async def test_error_body_of_the_model_server_is_printed(check_two_photos, model, capsys):
+    model.fail_next_call("PhotoAnalysisOutput")
+
+    await check_two_photos()
+
+    assert "HTTP status 500: <html>Oops</html>" in capsys.readouterr().out

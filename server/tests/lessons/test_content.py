@@ -62,6 +62,24 @@ def test_unplayable_content_is_rejected(parts):
         build_content(**parts)
 
 
+def test_invalid_item_is_dropped_when_enough_remain():
+    items = [build_gap_item(sentence="Sin hueco."), *[build_gap_item()] * 4]
+
+    assert len(build_content(gap_fill=build_gap_fill(items=items)).gap_fill) == 4
+
+
+def test_distractor_that_is_an_accepted_answer_is_dropped():
+    parts = replace_gap_items(answers=["taza", "jarra"], distractors=["Jarra", "mesa", "silla"])
+
+    assert sorted(build_content(**parts).gap_fill[0].options) == ["mesa", "silla", "taza"]
+
+
+def test_decomposed_accents_do_not_split_a_tile():
+    parts = replace_sentences(sentence="El nin\u0303o esta\u0301 solo.", other_orders=[])
+
+    assert sorted(build_content(**parts).sentences[0].tiles) == ["el", "está", "niño", "solo"]
+
+
 def test_surplus_items_are_trimmed():
     content = build_content(
         gap_fill=build_gap_fill(items=[build_gap_item()] * 9),

@@ -104,8 +104,11 @@ async def test_refusal_is_not_retried(generate, model, response):
         f"```json\n{VALID_JSON}\n```",
         f"Here it is:\n```\n{VALID_JSON}\n```\nEnjoy!",
         '{"translations": [" tas\\u0000se "], "note": "extra key"}',
+        f"<think>A {{draft}} first.</think>{VALID_JSON}",
+        '{"translations": ["tasse\n"]}',
+        [{"type": "thinking"}, {"type": "text", "text": VALID_JSON}],
     ],
-    ids=["code fence", "code fence in prose", "NUL and extra key"],
+    ids=["code fence", "prose", "NUL and extra key", "reasoning", "raw line break", "parts"],
 )
 async def test_untidy_answer_is_accepted_without_a_retry(generate, model, content):
     model.queue_answers(TASK_NAME, build_completion(content))

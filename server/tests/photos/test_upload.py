@@ -37,10 +37,21 @@ async def test_model_output_is_tidied(client, learner, model):
     assert [item["lemma"] for item in others] == [f"cosa {letter}" for letter in "abcdefg"]
 
 
+@pytest.mark.parametrize("lemma", ["La Taza", "una taza"])
+async def test_noun_is_normalized_to_agree_with_its_article(client, learner, model, lemma):
+    objects = [build_object(lemma=lemma, gender="masculine")]
+    model.queue_answers(ANALYSIS, build_analysis(objects=objects))
+
+    [noun] = (await upload_photo(client, learner)).json()["analysis"]["objects"]
+
+    assert (noun["lemma"], noun["gender"]) == ("taza", "feminine")
+
+
 @pytest.mark.parametrize(
     ("answer", "expected_code"),
     [
         (build_analysis(status="unsafe"), "photo_unsafe"),
+        ({"status": "unsafe", "title": None}, "photo_unsafe"),
         (build_completion(None, refusal="No."), "photo_unsafe"),
         (build_analysis(status="no_objects", title="", objects=[]), "photo_no_objects"),
         (build_analysis(objects=[]), "photo_no_objects"),

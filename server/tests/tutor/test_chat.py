@@ -184,6 +184,17 @@ async def test_lesson_chat_is_separate_from_the_free_conversation(client, learne
     ]
 
 
+async def test_deleting_a_lesson_erases_its_chat(client, learner):
+    lesson = await generate_lesson(client, learner)
+    await send_chat(client, learner, "libre")
+    await send_chat(client, learner, "lección", lessonId=lesson["id"])
+
+    await client.delete(f"/lessons/{lesson['id']}", headers=learner.headers)
+
+    threads = await get_json(client, learner, "/chat/threads")
+    assert [thread["title"] for thread in threads] == ["libre"]
+
+
 async def test_deleting_the_lesson_during_the_reply_is_a_conflict(client, learner, model, caplog):
     lesson = await generate_lesson(client, learner)
     gate = model.hold_requests(CHAT)

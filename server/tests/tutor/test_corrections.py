@@ -101,7 +101,9 @@ async def test_failed_correction_records_no_step(client, learner, lesson, model)
     assert await get_json(client, learner, f"/lessons/{lesson['id']}") == lesson
 
 
-@pytest.mark.parametrize("text", [" \n", "a" * 1001, "ga\x00to"], ids=["blank", "long", "NUL"])
+@pytest.mark.parametrize(
+    "text", [" \u200b\n", "a" * 1001, "ga\x00to"], ids=["blank", "long", "NUL"]
+)
 async def test_unusable_text_is_refused(client, learner, lesson, text):
     assert (await submit_description(client, learner, lesson, text)).status_code == 422
 
