@@ -1,7 +1,10 @@
+import { randomUUID } from 'node:crypto';
+
 import { PAYWALL_COPY } from '@/modules/billing/logic/paywallCopy';
 
 import { goOffline, goOnline, openApp } from './support/app';
 import { sendChatMessages } from './support/chat';
+import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { createLearner } from './support/learners';
 import { getButton, openLessonAtStep, pressButton, sendAnswer } from './support/lessons';
@@ -99,4 +102,48 @@ test('the tutor opened inside a lesson keeps its messages with that lesson', asy
   await expect(getButton(page, 'Show translation')).toBeVisible();
   const { data } = await learner.api.GET('/chat', { params: { query: { lessonId: lesson.id } } });
   expect(data.messages).toHaveLength(2);
+});
+
+test('a message whose response is lost appears once, with its reply', async ({ page }) => {
+  await openApp(page, { learner: await createLearner(), path: '/tutor' });
+  await page.route(`${API_URL}/chat`, async (route) => {
+    if (route.request().method() !== 'POST') return route.fallback();
+    await route.fetch();
+    await route.abort();
+  });
+
+  await sendAnswer(page, 'Me gusta el café');
+
+  await expect(getButton(page, 'Show translation')).toHaveCount(1);
+  await expect(page.getByLabel('Your message')).toHaveValue('');
+  await expect(page.getByText('9 messages left today')).toBeVisible();
+});
+
+test('a message joins the conversation on screen, not a later one from another phone', async ({
+  page,
+}) => {
+  const learner = await createLearner();
+  await sendChatMessages(learner, 1);
+  await openApp(page, { learner, path: '/tutor' });
+  await expect(getButton(page, 'Show translation')).toBeVisible();
+  await learner.api.POST('/chat', {
+    body: { id: randomUUID(), threadId: randomUUID(), text: 'Otro tema' },
+  });
+
+  await sendAnswer(page, 'Sigo aquí');
+  await expect(getButton(page, 'Show translation')).toHaveCount(2);
+
+  const { data: threads } = await learner.api.GET('/chat/threads');
+  expect(threads.map(({ title }) => title)).toEqual(['Mensaje 1', 'Otro tema']);
+});
+
+test('the conversation cannot be switched while a message is in flight', async ({ page }) => {
+  await openApp(page, { learner: await createLearner(), path: '/tutor' });
+  await expect(page.getByText('What shall we talk about?')).toBeVisible();
+  await page.route(`${API_URL}/chat`, () => undefined);
+
+  await sendAnswer(page, 'Hola');
+
+  await expect(getButton(page, 'New conversation')).toBeDisabled();
+  await expect(getButton(page, 'Past conversations')).toBeDisabled();
 });

@@ -1,35 +1,34 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-
 import { callApi } from '@/lib/api/callApi';
-import { hasStatus } from '@/lib/api/errors';
 import type { CorrectionResult, LessonDetail } from '@/lib/api/schema';
 import { formatLocalTimestamp } from '@/lib/dates/localTime';
 import { queryClient } from '@/lib/query/queryClient';
 import { flushSyncQueue } from '@/lib/sync/syncQueue';
-import type { Draft } from '@/modules/tutor/data/useDraft';
+import { type DraftSubmission, useDraftSubmission } from '@/modules/tutor/data/useDraftSubmission';
 
-import { cacheLesson, getLessonQuery, refreshLesson } from './lesson.queries';
+import { cacheLesson, getLessonKey, refreshLesson } from './lesson.queries';
+import { getLessonStorageName } from './lessonStorage';
 
-export function useSubmitTurn(id: string): UseMutationResult<LessonDetail, Error, Draft> {
-  return useMutation({
-    async mutationFn(draft: Draft) {
+/** The learner's next answer in the conversation step. */
+export function useTurnSubmission({ id, turns }: LessonDetail): DraftSubmission {
+  return useDraftSubmission({
+    draftName: getLessonStorageName(id, 'turn'),
+    async sendDraft(draft) {
       // The last turn completes the lesson only if the queued steps have arrived.
       await flushSyncQueue();
+      const params = { path: { id } };
       const body = { ...draft, finishedAt: formatLocalTimestamp(new Date()) };
-      return callApi((api) => api.POST('/lessons/{id}/turns', { params: { path: { id } }, body }));
+      await cacheLesson(await callApi((api) => api.POST('/lessons/{id}/turns', { params, body })));
     },
-    onSuccess: cacheLesson,
-    onError(error) {
-      // The conversation has moved on, for example on another phone.
-      if (hasStatus(error, 409, 422)) void refreshLesson(id);
-    },
+    receivedIds: turns.map((turn) => turn.id),
+    // The response may have been lost, or another phone may have answered the same question.
+    onError: () => void refreshLesson(id),
   });
 }
 
 /** Shows `correction` at once, then reloads the lesson for the step result that it recorded. */
 export function cacheCorrection(id: string, correction: CorrectionResult): void {
-  queryClient.setQueryData(
-    getLessonQuery(id).queryKey,
+  queryClient.setQueryData<LessonDetail>(
+    getLessonKey(id),
     (lesson) => lesson && { ...lesson, correction },
   );
   void refreshLesson(id);

@@ -1,4 +1,9 @@
-import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  type QueryKey,
+  useQuery,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { callApi } from '@/lib/api/callApi';
 import type { LessonDetail, PhotoObject, PhotoReference } from '@/lib/api/schema';
@@ -33,10 +38,13 @@ async function fetchLesson(id: string): Promise<LessonDetail> {
   return lesson;
 }
 
-// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- The inferred type tags `queryKey` with its data type.
-export function getLessonQuery(id: string) {
-  return queryOptions({
-    queryKey: ['lesson', id],
+export function getLessonKey(id: string): QueryKey {
+  return ['lesson', id];
+}
+
+export function getLessonQuery(id: string): UseQueryOptions<LessonDetail> {
+  return {
+    queryKey: getLessonKey(id),
     async queryFn() {
       const lesson = await fetchLesson(id);
       propagateStatusChange(lesson);
@@ -46,7 +54,7 @@ export function getLessonQuery(id: string) {
       state.data?.status === 'generating' && !state.error ? POLL_INTERVAL_MS : false,
     refetchOnReconnect: 'always',
     meta: { persistLimit: CACHED_LESSON_COUNT },
-  });
+  };
 }
 
 /** Polls while the lesson is generating. */
@@ -56,14 +64,14 @@ export function useLesson(id: string): UseQueryResult<LessonDetail> {
 
 /** Caches the lesson from a write's response, and drops any older fetch that is in flight. */
 export async function cacheLesson(lesson: LessonDetail): Promise<void> {
-  const { queryKey } = getLessonQuery(lesson.id);
+  const queryKey = getLessonKey(lesson.id);
   await queryClient.cancelQueries({ queryKey });
   propagateStatusChange(lesson);
   queryClient.setQueryData(queryKey, lesson);
 }
 
 export function refreshLesson(id: string): Promise<void> {
-  return queryClient.invalidateQueries(getLessonQuery(id));
+  return queryClient.invalidateQueries({ queryKey: getLessonKey(id) });
 }
 
 export function refreshLessonList(): Promise<void> {
@@ -72,7 +80,7 @@ export function refreshLessonList(): Promise<void> {
 
 /** A new status changes the lesson list, and can use or refund the quota or extend the streak. */
 function propagateStatusChange({ id, status }: LessonDetail): void {
-  if (queryClient.getQueryData<LessonDetail>(['lesson', id])?.status === status) return;
+  if (queryClient.getQueryData<LessonDetail>(getLessonKey(id))?.status === status) return;
   void refreshLessonList();
   void refreshMe();
   if (status === 'completed') void removeLessonStorage(id);

@@ -3,6 +3,8 @@ import type { StepSubmission } from '@/lib/api/schema';
 import { showToast } from '@/lib/feedback/toasts';
 import { queryClient } from '@/lib/query/queryClient';
 import { defineSyncOperation } from '@/lib/sync/syncOperation';
+import { getChatDraftName } from '@/modules/tutor/data/chat.mutations';
+import { writeDraft } from '@/modules/tutor/data/drafts';
 
 import {
   cacheLesson,
@@ -67,6 +69,7 @@ export const lessonDeletion = defineSyncOperation<{ id: string }>({
 });
 
 async function evictLesson(id: string): Promise<void> {
+  writeDraft(getChatDraftName({ lessonId: id }), '');
   await removeLessonStorage(id);
   await refreshLessonList();
   queryClient.removeQueries(getLessonQuery(id));

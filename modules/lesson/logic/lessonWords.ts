@@ -5,8 +5,8 @@ import { fillGap } from './grading';
 
 type MarkedObject = PhotoObject & { position: Position };
 
-export function getWordSource({ id, photo, objects }: LessonDetail): WordSource {
-  return { lessonId: id, photo, objects };
+export function getWordSource({ id, photo, objects, language }: LessonDetail): WordSource {
+  return { lessonId: id, photo, objects, language };
 }
 
 function listMarkedObjects(objects: readonly PhotoObject[]): MarkedObject[] {

@@ -5,7 +5,10 @@ import { useSyncQueue } from '@/lib/sync/syncQueue';
 import { buildLesson } from '@/tests/factories/lesson';
 import { renderWithProviders } from '@/tests/utils/renderWithProviders';
 
+import { formatStepLabel } from '../logic/steps';
 import { LessonPlayer } from '../ui/LessonPlayer';
+
+jest.mock('expo-router', () => ({ useIsFocused: () => true }));
 
 const lesson = buildLesson({ level: 'B1' });
 
@@ -19,6 +22,7 @@ afterEach(() => jest.useRealTimers());
 function renderPlayer(overrides = {}) {
   return renderWithProviders(
     <LessonPlayer lesson={{ ...lesson, ...overrides }} content={lesson.content} />,
+    { services: { speechRecognition: { getStatus: async () => 'granted' } } },
   );
 }
 
@@ -69,6 +73,15 @@ it('reopens a checked item on its feedback, so that the answer cannot be changed
   renderPlayer();
 
   expect(screen.getByText('Not quite')).toBeOnTheScreen();
+});
+
+// Unlike the browser, React Native throws on a string outside Text.
+it.each([1, 2, 3, 4, 5])('renders step %i with native components', async (step) => {
+  const stepResults = [1, 2, 3, 4].slice(0, step - 1).map((step) => ({ step }));
+
+  renderPlayer({ stepResults });
+
+  expect(await screen.findByText(formatStepLabel(step))).toBeOnTheScreen();
 });
 
 it('lets a screen reader place a tile', () => {

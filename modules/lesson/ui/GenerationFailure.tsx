@@ -27,6 +27,10 @@ export function GenerationFailure({ lesson }: { lesson: LessonDetail }): ReactEl
     router.setParams({ id: createLesson({ photo: { ...photo, analysis: { objects } }, topicId }) });
   }
 
+  function takeAnotherPhoto(): void {
+    router.replace({ pathname: '/snap', params: topicId ? { topicId } : {} });
+  }
+
   return (
     <>
       <Notice
@@ -35,7 +39,7 @@ export function GenerationFailure({ lesson }: { lesson: LessonDetail }): ReactEl
         message={FAILURE_MESSAGES[failure ?? 'error'] + refundNote}
       />
       {failure === 'refused' ? (
-        <Button label="Try another photo" icon="camera" onPress={() => router.replace('/snap')} />
+        <Button label="Try another photo" icon="camera" onPress={takeAnotherPhoto} />
       ) : (
         <Button label="Try again" icon="refresh" onPress={retryLesson} />
       )}

@@ -15,6 +15,7 @@ import { WordSenseList } from '@/modules/vocabulary/ui/WordSenseList';
 
 import type { LessonSubject } from '../data/lesson.queries';
 import { lessonCancellation } from '../data/lesson.sync';
+import { getWordSource } from '../logic/lessonWords';
 import { GenerationFailure, RequestFailure } from './GenerationFailure';
 import { LabelledPhoto } from './LabelledPhoto';
 
@@ -40,7 +41,7 @@ export function LessonPreview({
   const photo = lesson?.photo ?? subject?.photo;
   const objects = lesson?.objects ?? subject?.photo?.analysis.objects ?? [];
   // A saved word may refer only to a lesson that exists on the server.
-  const source = { photo, objects, lessonId: lesson?.id };
+  const source = lesson ? getWordSource(lesson) : { photo, objects };
   const status = lesson?.status ?? 'generating';
   const isGenerating = status === 'generating';
 

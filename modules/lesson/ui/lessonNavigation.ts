@@ -6,5 +6,5 @@ export function returnHome(): void {
 }
 
 export function openLessonChat(lessonId: string): void {
-  router.push({ pathname: '/chat', params: { lessonId } });
+  router.navigate({ pathname: '/chat', params: { lessonId } });
 }

@@ -45,7 +45,7 @@ export function PhotoPreview({
           actions={<Button label="Try another photo" icon="camera" onPress={onDiscard} />}
         >
           <AppText>{refusal}</AppText>
-          {!isPremium && <AppText color="textMuted">You still have today’s free lesson.</AppText>}
+          {!isPremium && <AppText color="textMuted">Your free lesson is still available.</AppText>}
         </FeedbackPanel>
       );
     }

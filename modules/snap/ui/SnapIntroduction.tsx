@@ -5,15 +5,20 @@ import { AppText } from '@/components/AppText';
 import { PhotoWithMarkers } from '@/components/photo/PhotoWithMarkers';
 import { ESPRESSO_PHOTO } from '@/constants/bundledPhotos';
 import { spacing } from '@/constants/theme';
+import { openWordSheet } from '@/modules/vocabulary/ui/openWordSheet';
 
 import { PrivacyNote } from './PrivacyNote';
 import { Viewfinder } from './Viewfinder';
 
 const EXAMPLE_MARKERS = [
-  { label: 'el café', position: { x: 0.48, y: 0.37 } },
-  { label: 'la taza', position: { x: 0.4, y: 0.6 } },
-  { label: 'la cuchara', position: { x: 0.61, y: 0.72 } },
-];
+  { article: 'el', form: 'café', position: { x: 0.48, y: 0.37 } },
+  { article: 'la', form: 'taza', position: { x: 0.4, y: 0.6 } },
+  { article: 'la', form: 'cuchara', position: { x: 0.61, y: 0.72 } },
+].map(({ article, form, position }) => ({
+  position,
+  label: `${article} ${form}`,
+  onPress: () => openWordSheet({ form }),
+}));
 
 export function SnapIntroduction(): ReactElement {
   return (
@@ -23,7 +28,7 @@ export function SnapIntroduction(): ReactElement {
       </PhotoWithMarkers>
       <View style={styles.text}>
         <AppText role="heading" variant="title" isCentered>
-          What’s around you?
+          {"What's around you?"}
         </AppText>
         <AppText color="textMuted" isCentered>
           Your desk, your lunch, your street. A few things in good light make the best lesson.

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { playSelectionHaptic } from '@/lib/feedback/haptics';
@@ -49,8 +50,10 @@ export function useDictation(text: string, onChangeText: (text: string) => void)
     return () => clearTimeout(timer);
   }, [isRecording, speechRecognition]);
 
-  const stopOnUnmount = useEffectEvent(stop);
-  useEffect(() => () => stopOnUnmount(), []);
+  // A tab, or a screen under another one, stays mounted and would keep the microphone open.
+  const isFocused = useIsFocused();
+  const stopOnLeave = useEffectEvent(stop);
+  useEffect(() => () => stopOnLeave(), [isFocused]);
 
   // The system dialog interrupts the hold gesture, so recording needs a second press.
   async function requestPermission(): Promise<void> {

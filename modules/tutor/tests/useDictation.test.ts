@@ -1,4 +1,5 @@
 import { act, waitFor } from '@testing-library/react-native';
+import { useIsFocused } from 'expo-router';
 
 import { useToasts } from '@/lib/feedback/toasts';
 import { queryClient } from '@/lib/query/queryClient';
@@ -7,7 +8,10 @@ import { renderHookWithProviders } from '@/tests/utils/renderWithProviders';
 
 import { useDictation } from '../data/useDictation';
 
+jest.mock('expo-router', () => ({ useIsFocused: jest.fn() }));
+
 beforeEach(() => {
+  useIsFocused.mockReturnValue(true);
   jest.useFakeTimers();
   queryClient.setQueryData(voicesQuery.queryKey, { voices: [{ id: 'lucia', locale: 'es-MX' }] });
 });
@@ -77,6 +81,15 @@ it('stops the recording when the screen closes', async () => {
   const { unmount, speechRecognition } = await startRecording();
 
   unmount();
+
+  expect(speechRecognition.stop).toHaveBeenCalledTimes(1);
+});
+
+it('stops the recording when the screen loses the focus', async () => {
+  const { rerender, speechRecognition } = await startRecording();
+
+  useIsFocused.mockReturnValue(false);
+  rerender();
 
   expect(speechRecognition.stop).toHaveBeenCalledTimes(1);
 });

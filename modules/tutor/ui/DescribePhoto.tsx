@@ -13,15 +13,15 @@ import type { WordSource } from '@/modules/vocabulary/logic/wordSource';
 import { SpanishText } from '@/modules/vocabulary/ui/SpanishText';
 import { SpeakButton } from '@/modules/vocabulary/ui/SpeakButton';
 
-import { type CorrectionTarget, useCorrectDescription } from '../data/correction.mutations';
+import { type CorrectionTarget, useDescriptionSubmission } from '../data/correction.mutations';
 import { useDictation } from '../data/useDictation';
-import { useDraft } from '../data/useDraft';
 import { CorrectionCards } from './CorrectionCards';
 import { DictationField } from './DictationField';
 import { ExerciseScreen } from './ExerciseScreen';
 import { SuggestedWords } from './SuggestedWords';
 
-const WRITING_PHOTO_HEIGHT = 250;
+const LANDSCAPE_PHOTO_HEIGHT = 240;
+const PORTRAIT_PHOTO_HEIGHT = 300;
 const RESULT_PHOTO_HEIGHT = 170;
 
 interface DescribePhotoProps {
@@ -72,26 +72,32 @@ function DescriptionForm({
   prompt,
   onCorrected,
 }: DescribePhotoProps): ReactElement {
-  const { draft, setText, clearDraft } = useDraft(draftName);
-  const dictation = useDictation(draft.text, setText);
-  const { mutate, isPending, isSuccess, error } = useCorrectDescription(target, (correction) => {
+  const { text, setText, submit, isSending, error } = useDescriptionSubmission(
+    draftName,
+    target,
+    showCorrection,
+  );
+  const dictation = useDictation(text, setText);
+  // The learner is asked about the whole photo, so the crop keeps every object in view.
+  const focus = source.objects?.flatMap(({ position }) => position ?? []);
+  const isPortrait = photo.height > photo.width;
+
+  function showCorrection(correction: CorrectionResult): void {
     playOutcomeHaptic(correction.notes.length === 0 && correction.score > 0 ? 'correct' : 'almost');
     AccessibilityInfo.announceForAccessibility(`Score ${correction.score}. ${correction.feedback}`);
     onCorrected(correction);
-    clearDraft();
-  });
-  const isChecking = isPending || isSuccess;
+  }
 
   function submitDraft(): void {
     Keyboard.dismiss();
-    mutate(draft);
+    submit();
   }
 
   return (
     <ExerciseScreen
       header={header}
-      photoProps={{ photo }}
-      maxPhotoHeight={WRITING_PHOTO_HEIGHT}
+      photoProps={{ photo, focus }}
+      maxPhotoHeight={isPortrait ? PORTRAIT_PHOTO_HEIGHT : LANDSCAPE_PHOTO_HEIGHT}
       scrollKey={draftName}
       footer={
         <Footer>
@@ -99,17 +105,17 @@ function DescriptionForm({
           <DictationField
             label="Your description"
             placeholder={dictation.isAvailable ? 'Type, or hold to speak' : 'Write in Spanish'}
-            value={draft.text}
+            value={text}
             onChangeText={setText}
             dictation={dictation}
             starters={prompt.starters}
-            isLocked={isChecking}
+            isLocked={isSending}
             minLineCount={2}
           />
           <Button
-            label={isChecking ? 'Checking…' : error ? 'Try again' : 'Check'}
-            isLoading={isChecking}
-            isDisabled={draft.text.trim() === '' || dictation.isRecording}
+            label={isSending ? 'Checking…' : error ? 'Try again' : 'Check'}
+            isLoading={isSending}
+            isDisabled={text.trim() === '' || dictation.isRecording}
             onPress={submitDraft}
           />
         </Footer>
@@ -125,7 +131,7 @@ function DescriptionForm({
         <SpanishText text={prompt.text} source={source} variant="heading" />
         <AppText color="textMuted">{prompt.translation}</AppText>
       </View>
-      <SuggestedWords source={source} text={draft.text} />
+      <SuggestedWords source={source} text={text} />
     </ExerciseScreen>
   );
 }

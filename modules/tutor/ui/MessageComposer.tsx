@@ -1,50 +1,46 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Footer } from '@/components/Footer';
 import { IconButton } from '@/components/IconButton';
+import { ErrorNotice } from '@/components/Notice';
+import { hasStatus } from '@/lib/api/errors';
 
 import { useDictation } from '../data/useDictation';
+import type { DraftSubmission } from '../data/useDraftSubmission';
 import { DictationField } from './DictationField';
 
 interface MessageComposerProps {
-  value: string;
-  onChangeText: (text: string) => void;
-  onSend: () => void;
-  /** Hides `value`, which the message list shows meanwhile, and blocks input. */
-  isSending: boolean;
+  submission: DraftSubmission;
+  placeholder: string;
   starters?: readonly string[];
-  placeholder?: string;
   isTab?: boolean;
 }
 
-/** A `Screen` footer for typing or dictating a message. `children` appears above the field. */
+/** A `Screen` footer for typing or dictating a message. The caller shows a message in flight. */
 export function MessageComposer({
-  value,
-  onChangeText,
-  onSend,
-  isSending,
+  submission: { text, setText, submit, isSending, error },
+  placeholder,
   starters = [],
-  placeholder = 'Answer in Spanish',
   isTab,
-  children,
-}: PropsWithChildren<MessageComposerProps>): ReactElement {
-  const dictation = useDictation(value, onChangeText);
-  const canSend = value.trim() !== '' && !isSending && !dictation.isRecording;
+}: MessageComposerProps): ReactElement {
+  const dictation = useDictation(text, setText);
+  const canSend = text.trim() !== '' && !isSending && !dictation.isRecording;
 
   return (
     <Footer isTab={isTab}>
-      {children}
+      {/* The Paywall explains a 402. */}
+      {error && !hasStatus(error, 402) && <ErrorNotice error={error} onRetry={submit} />}
       <DictationField
         label="Your message"
         placeholder={placeholder}
-        value={isSending ? '' : value}
-        onChangeText={onChangeText}
+        value={isSending ? '' : text}
+        onChangeText={setText}
         dictation={dictation}
         starters={starters}
         isLocked={isSending}
         minLineCount={1}
         trailing={
-          canSend && <IconButton icon="arrow-up" label="Send" variant="primary" onPress={onSend} />
+          canSend && <IconButton icon="arrow-up" label="Send" variant="primary" onPress={submit} />
         }
       />
     </Footer>

@@ -6,13 +6,15 @@ import { AnswerField } from '@/components/AnswerField';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Footer } from '@/components/Footer';
+import { IconButton } from '@/components/IconButton';
 import { TextButton } from '@/components/TextButton';
-import { spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import type { GapItem } from '@/lib/api/schema';
 import { playSelectionHaptic } from '@/lib/feedback/haptics';
 import { isPassingGrade } from '@/lib/spanish/gradeTypedAnswer';
 import { useStoredState } from '@/lib/storage/useStoredState';
 import { ExerciseScreen } from '@/modules/tutor/ui/ExerciseScreen';
+import { useIsKeyboardOpen } from '@/modules/tutor/ui/useIsKeyboardOpen';
 import { formatHeadword } from '@/modules/vocabulary/logic/savedWord';
 import { openWordSheet } from '@/modules/vocabulary/ui/openWordSheet';
 
@@ -27,6 +29,10 @@ import { WordBank } from './WordBank';
 
 const BANK_PHOTO_HEIGHT = 260;
 const modeSchema = z.enum(['bank', 'typing']);
+const MODE_SWITCHES = {
+  bank: { label: 'Type it instead', icon: 'create-outline' },
+  typing: { label: 'Use the word bank', icon: 'grid-outline' },
+} as const;
 
 export function GapFillStep(props: StepProps & { item: GapItem }): ReactElement {
   const { lesson, content, source, header, item, progress, updateDraft, submitAnswer, advance } =
@@ -37,6 +43,8 @@ export function GapFillStep(props: StepProps & { item: GapItem }): ReactElement 
     modeSchema,
     getDefaultGapMode(lesson.level),
   );
+  // An open keyboard leaves too little height for the switch's own row, so it joins the footer.
+  const isKeyboardOpen = useIsKeyboardOpen();
   const isChecked = answers.length > itemIndex;
   const result = gradeGapAnswer(item, draft, mode);
   const isCorrect = isPassingGrade(result.grade);
@@ -80,8 +88,9 @@ export function GapFillStep(props: StepProps & { item: GapItem }): ReactElement 
       <AppText>{item.translation}</AppText>
     </AnswerFeedback>
   ) : (
-    <Footer>
-      <Button label="Check" isDisabled={!canCheck} onPress={checkAnswer} />
+    <Footer style={styles.footer}>
+      {isKeyboardOpen && <IconButton {...MODE_SWITCHES[mode]} variant="tinted" size={sizes.button} onPress={switchMode} />}
+      <Button label="Check" isDisabled={!canCheck} onPress={checkAnswer} style={styles.check} />
     </Footer>
   );
 
@@ -120,11 +129,10 @@ export function GapFillStep(props: StepProps & { item: GapItem }): ReactElement 
           onSubmit={isChecked ? advance : checkAnswer}
         />
       )}
-      {!isChecked && (
+      {!isChecked && !isKeyboardOpen && (
         <View style={styles.modeSwitch}>
           <TextButton
-            label={mode === 'bank' ? 'Type it instead' : 'Use the word bank'}
-            icon={mode === 'bank' ? 'create-outline' : 'grid-outline'}
+{...MODE_SWITCHES[mode]}
             onPress={switchMode}
           />
         </View>
@@ -140,5 +148,7 @@ function explainGapResult({ grade, acceptedAnswer }: GapResult): string {
 
 const styles = StyleSheet.create({
   prompt: { gap: spacing.sm },
+  footer: { flexDirection: 'row' },
+  check: { flex: 1 },
   modeSwitch: { alignItems: 'center', marginTop: -spacing.sm },
 });

@@ -45,6 +45,6 @@ export function WordBank({
 
 const styles = StyleSheet.create({
   bank: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  option: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+  option: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
   face: { minHeight: sizes.button },
 });

@@ -7,7 +7,9 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { spacing } from '@/constants/theme';
 import { useStoredState } from '@/lib/storage/useStoredState';
 
-import { createChatThread } from '../../data/chat.mutations';
+import { createChatThread, getChatDraftName } from '../../data/chat.mutations';
+import { renewDraftId } from '../../data/drafts';
+import { useDraftRequest } from '../../data/useDraftSubmission';
 import { ChatAllowance } from './ChatAllowance';
 import { Conversation } from './Conversation';
 import { ThreadSheet } from './ThreadSheet';
@@ -18,18 +20,30 @@ export function ChatTabScreen(): ReactElement {
   // Null continues the latest conversation.
   const [threadId, setThreadId] = useStoredState('chatThreadId', threadIdSchema, null);
   const [isHistoryOpen, setIsHistoryOpen] = useState(false);
+  const scope = { threadId: threadId ?? undefined };
+  const draftName = getChatDraftName(scope);
+  // The draft is shared, so its conversation stays open until the request has settled.
+  const isSending = useDraftRequest(draftName)?.status === 'pending';
+
+  function openThread(nextThreadId: string): void {
+    renewDraftId(draftName);
+    setThreadId(nextThreadId);
+    setIsHistoryOpen(false);
+  }
 
   const actions = (
     <View style={styles.actions}>
       <IconButton
         icon="time-outline"
         label="Past conversations"
+        isDisabled={isSending}
         onPress={() => setIsHistoryOpen(true)}
       />
       <IconButton
         icon="create-outline"
         label="New conversation"
-        onPress={() => setThreadId(createChatThread())}
+        isDisabled={isSending}
+        onPress={() => openThread(createChatThread())}
       />
     </View>
   );
@@ -38,7 +52,7 @@ export function ChatTabScreen(): ReactElement {
     <>
       <Conversation
         key={threadId}
-        scope={{ threadId: threadId ?? undefined }}
+        scope={scope}
         isTab
         header={
           <ScreenHeader leading="none" title="Tutor" trailing={actions}>
@@ -47,13 +61,7 @@ export function ChatTabScreen(): ReactElement {
         }
       />
       {isHistoryOpen && (
-        <ThreadSheet
-          onClose={() => setIsHistoryOpen(false)}
-          onChoose={(chosenId) => {
-            setThreadId(chosenId);
-            setIsHistoryOpen(false);
-          }}
-        />
+        <ThreadSheet onClose={() => setIsHistoryOpen(false)} onChoose={openThread} />
       )}
     </>
   );

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useRef } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { Skeleton } from '@/components/Skeleton';
 import { spacing } from '@/constants/theme';
@@ -7,8 +7,8 @@ import type { ChatMessageDetail } from '@/lib/api/schema';
 import { usePrefetchMeanings } from '@/modules/vocabulary/data/usePrefetchMeanings';
 
 import { LearnerMessage } from '../LearnerMessage';
+import { PendingExchange } from '../PendingExchange';
 import { TutorMessage } from '../TutorMessage';
-import { TypingIndicator } from '../TypingIndicator';
 
 /** Meanings are prefetched for this many of the newest messages; older words load on a tap. */
 const PREFETCHED_MESSAGE_COUNT = 6;
@@ -53,16 +53,9 @@ export function MessageList({
       renderItem={renderMessage}
       onEndReached={onOldestReached}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="interactive"
+      keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
-      ListHeaderComponent={
-        pendingText === null ? null : (
-          <View style={styles.pending}>
-            <LearnerMessage text={pendingText} />
-            <TypingIndicator />
-          </View>
-        )
-      }
+      ListHeaderComponent={pendingText === null ? null : <PendingExchange text={pendingText} />}
       ListFooterComponent={isLoadingOlder ? <Skeleton heights={[56]} /> : null}
     />
   );
@@ -76,5 +69,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screen,
     paddingVertical: spacing.md,
   },
-  pending: { gap: spacing.md },
 });
