@@ -1,5 +1,11 @@
 import { goOffline } from './support/app';
-import { findEveryObject, getPromptedObject, openDailyPhoto, tapPhoto } from './support/dailyPhoto';
+import {
+  findEveryObject,
+  getPromptedObject,
+  openDailyPhoto,
+  showLandscapeDailyPhoto,
+  tapPhoto,
+} from './support/dailyPhoto';
 import { expect, test } from './support/fixtures';
 import { createLearner } from './support/learners';
 import { describePhoto, getButton, pressButton } from './support/lessons';

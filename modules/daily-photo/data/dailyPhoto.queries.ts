@@ -1,4 +1,5 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 
 import { callApi } from '@/lib/api/callApi';
@@ -7,28 +8,33 @@ import { useToday } from '@/lib/dates/useToday';
 import { queryClient } from '@/lib/query/queryClient';
 import { meQuery, refreshMe } from '@/modules/auth/data/me.queries';
 
-const DAILY_PHOTO_KEY = ['dailyPhoto'];
+/** Its data is null if no photo has been published. */
+const dailyPhotoQuery = queryOptions<DailyPhotoDetail | null>({
+  queryKey: ['dailyPhoto'],
+  queryFn: () => callApi((api) => api.GET('/daily-photo')),
+});
 
-/** The photo for the learner's date. Its data is null if none has been published. */
-export function useDailyPhoto(): UseQueryResult<DailyPhotoDetail | null> {
-  return useQuery({
-    queryKey: DAILY_PHOTO_KEY,
-    queryFn: () => callApi((api) => api.GET('/daily-photo')),
-  });
-}
-
-/** Reloads the photo when the date, or the time zone or language that the server holds, changes. */
-export function useDailyPhotoRefresh(): void {
+/**
+ * The photo for the learner's date. While the calling screen has the focus, it reloads when the
+ * date, or the time zone or language that the server holds, changes.
+ */
+export function useCurrentDailyPhoto(): UseQueryResult<DailyPhotoDetail | null> {
   const today = useToday();
   const { timezone, nativeLanguage } = useQuery(meQuery).data?.profile ?? {};
   useEffect(() => {
-    void queryClient.invalidateQueries({ queryKey: DAILY_PHOTO_KEY }, { cancelRefetch: false });
+    void queryClient.invalidateQueries(dailyPhotoQuery, { cancelRefetch: false });
   }, [today, timezone, nativeLanguage]);
+  return useQuery({ ...dailyPhotoQuery, enabled: useIsFocused() });
+}
+
+/** The cached photo. It is not reloaded, so that midnight does not replace it mid-exercise. */
+export function useOpenedDailyPhoto(): UseQueryResult<DailyPhotoDetail | null> {
+  return useQuery({ ...dailyPhotoQuery, enabled: ({ state }) => !state.data });
 }
 
 /** Stores the correction that completed the photo `dailyId`, and reloads the streak. */
 export function cacheCorrection(dailyId: string, correction: CorrectionResult): void {
-  queryClient.setQueryData<DailyPhotoDetail | null>(DAILY_PHOTO_KEY, (dailyPhoto) =>
+  queryClient.setQueryData(dailyPhotoQuery.queryKey, (dailyPhoto) =>
     dailyPhoto?.id === dailyId ? { ...dailyPhoto, correction } : dailyPhoto,
   );
   void refreshMe();

@@ -1,19 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { Footer } from '@/components/Footer';
-import { ScoreRing } from '@/components/ScoreRing';
-import { Screen } from '@/components/Screen';
-import { SectionHeader } from '@/components/SectionHeader';
-import { spacing } from '@/constants/theme';
 import type { DailyPhotoDetail } from '@/lib/api/schema';
-import { goBack } from '@/lib/navigation/goBack';
-import { StreakCard } from '@/modules/streak/ui/StreakCard';
-import { WordSenseList } from '@/modules/vocabulary/ui/WordSenseList';
+import { FinishScreen } from '@/modules/lesson/ui/summary/FinishScreen';
+import { ScoreCard } from '@/modules/lesson/ui/summary/ScoreCard';
 
 import { countFound, type FindItGame } from '../logic/findIt';
+import { getDailyWordSource } from '../logic/wordSource';
 
 interface DailyFinishProps {
   dailyPhoto: DailyPhotoDetail;
@@ -21,39 +13,28 @@ interface DailyFinishProps {
   game: FindItGame;
 }
 
-export function DailyFinish({
-  dailyPhoto: { photo, objects },
-  score,
-  game,
-}: DailyFinishProps): ReactElement {
+export function DailyFinish({ dailyPhoto, score, game }: DailyFinishProps): ReactElement {
+  const { title, photo, objects } = dailyPhoto;
   const foundCount = countFound(game);
+  const findItScore = {
+    title: 'Find it',
+    fraction: foundCount / objects.length,
+    label: `${foundCount}/${objects.length}`,
+  };
+  const describeScore = { title: 'Describe', fraction: score / 100, label: String(score) };
+
   return (
-    <Screen
-      footer={
-        <Footer>
-          <Button label="Done" onPress={goBack} />
-        </Footer>
-      }
+    <FinishScreen
+      heading="Photo complete"
+      photo={photo}
+      photoTitle={title}
+      source={getDailyWordSource(dailyPhoto)}
     >
-      <View style={styles.summary}>
-        <ScoreRing fraction={score / 100} label={String(score)} />
-        <View>
-          <AppText role="heading" variant="title" isCentered>
-            Today’s photo is done
-          </AppText>
-          <AppText color="textMuted" isCentered>
-            {foundCount > 0 && `You found ${foundCount} of ${objects.length}. `}A new one arrives
-            tomorrow.
-          </AppText>
-        </View>
-      </View>
-      <StreakCard />
-      <SectionHeader title="Words to keep" />
-      <WordSenseList senses={objects} source={{ photo, objects }} />
-    </Screen>
+      <ScoreCard
+        score={score}
+        caption="A new photo arrives tomorrow"
+        stepScores={foundCount > 0 ? [findItScore, describeScore] : [describeScore]}
+      />
+    </FinishScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { alignItems: 'center', gap: spacing.md, paddingTop: spacing.xl },
-});

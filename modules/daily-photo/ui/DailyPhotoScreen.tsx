@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { ErrorView } from '@/components/ErrorView';
 import { Screen } from '@/components/Screen';
@@ -10,8 +10,10 @@ import type { DailyPhotoDetail } from '@/lib/api/schema';
 import { DescribePhoto } from '@/modules/tutor/ui/DescribePhoto';
 import { usePrefetchMeanings } from '@/modules/vocabulary/data/usePrefetchMeanings';
 
-import { cacheCorrection, useDailyPhoto } from '../data/dailyPhoto.queries';
+import { getDailyDraftName, removeOtherDailyDrafts } from '../data/dailyDraft';
+import { cacheCorrection, useOpenedDailyPhoto } from '../data/dailyPhoto.queries';
 import { createDailyGame, useDailyProgress } from '../data/dailyProgress';
+import { getDailyWordSource } from '../logic/wordSource';
 import { DailyFinish } from './DailyFinish';
 import { ExploreStage } from './ExploreStage';
 import { FindItStage } from './FindItStage';
@@ -29,7 +31,7 @@ const DESCRIBE_PROMPT = {
 };
 
 export function DailyPhotoScreen(): ReactElement {
-  const { data: dailyPhoto, error, refetch } = useDailyPhoto();
+  const { data: dailyPhoto, error, refetch } = useOpenedDailyPhoto();
   if (dailyPhoto) {
     const key = [dailyPhoto.id, ...dailyPhoto.objects.map(({ lemma }) => lemma)].join();
     return <DailyPhotoPlayer key={key} dailyPhoto={dailyPhoto} />;
@@ -55,6 +57,7 @@ function DailyPhotoPlayer({ dailyPhoto }: { dailyPhoto: DailyPhotoDetail }): Rea
   const [isFinishOpen, setIsFinishOpen] = useState(false);
   const [showsList, setShowsList] = useState(false);
   usePrefetchMeanings([title, DESCRIBE_PROMPT.text, ...objects.map(({ example }) => example)]);
+  useEffect(() => void removeOtherDailyDrafts(id), [id]);
 
   if (isFinishOpen && correction) {
     return <DailyFinish dailyPhoto={dailyPhoto} score={correction.score} game={progress.game} />;
@@ -69,8 +72,10 @@ function DailyPhotoPlayer({ dailyPhoto }: { dailyPhoto: DailyPhotoDetail }): Rea
       />
     </ScreenHeader>
   );
+  const source = getDailyWordSource(dailyPhoto);
   const stageProps = {
     dailyPhoto,
+    source,
     header,
     showsList,
     onToggleList: () => setShowsList(!showsList),
@@ -102,10 +107,10 @@ function DailyPhotoPlayer({ dailyPhoto }: { dailyPhoto: DailyPhotoDetail }): Rea
       return (
         <DescribePhoto
           target={{ dailyId: id }}
-          draftName={`dailyPhotoDraft:${id}`}
+          draftName={getDailyDraftName(id)}
           header={header}
           photo={photo}
-          source={{ photo, objects }}
+          source={source}
           eyebrow="Describe the photo"
           prompt={DESCRIBE_PROMPT}
           correction={correction}

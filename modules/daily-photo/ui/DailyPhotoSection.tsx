@@ -15,7 +15,7 @@ import { radii, sizes, spacing } from '@/constants/theme';
 import type { DailyPhotoDetail } from '@/lib/api/schema';
 import { formatCount } from '@/lib/text/formatCount';
 
-import { useDailyPhoto, useDailyPhotoRefresh } from '../data/dailyPhoto.queries';
+import { useCurrentDailyPhoto } from '../data/dailyPhoto.queries';
 import { readDailyStage } from '../data/dailyProgress';
 
 const CARD_HEIGHT = 176;
@@ -28,8 +28,7 @@ const STAGE_CAPTIONS = {
 /** Home's section for the Photo of the Day. */
 export function DailyPhotoSection(): ReactElement {
   const styles = useStyles();
-  const { data: dailyPhoto, error, refetch } = useDailyPhoto();
-  useDailyPhotoRefresh();
+  const { data: dailyPhoto, error, refetch } = useCurrentDailyPhoto();
 
   return (
     <View style={styles.section}>
@@ -61,7 +60,7 @@ function DailyPhotoCard({ dailyPhoto }: { dailyPhoto: DailyPhotoDetail }): React
   return (
     <Touchable
       aria-label={`Photo of the Day: ${dailyPhoto.title}. ${caption}`}
-      onPress={() => router.push('/daily-photo')}
+      onPress={() => router.navigate('/daily-photo')}
     >
       <PhotoWithMarkers photo={dailyPhoto.photo} style={styles.photo}>
         <View style={styles.caption}>

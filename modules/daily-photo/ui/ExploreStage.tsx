@@ -22,6 +22,7 @@ interface ExploreStageProps extends StageProps {
 
 export function ExploreStage({
   dailyPhoto: { title, photo, objects },
+  source,
   header,
   showsList,
   onToggleList,
@@ -30,7 +31,6 @@ export function ExploreStage({
   onContinue,
 }: ExploreStageProps): ReactElement {
   const [selectedObject, setSelectedObject] = useState<DailyObject>();
-  const source = { photo, objects };
 
   function selectObject(object: DailyObject | undefined): void {
     setSelectedObject(object);
@@ -68,6 +68,7 @@ export function ExploreStage({
         <WordSenseList senses={objects} source={source} />
       ) : (
         <HotspotPhoto
+          source={source}
           photo={photo}
           markers={markers}
           knownObjects={objects.filter(({ lemma }) => exploredLemmas.includes(lemma))}

@@ -9,6 +9,8 @@ import { radii, sizes, spacing } from '@/constants/theme';
 import type { DailyObject } from '@/lib/api/schema';
 import { formatCount } from '@/lib/text/formatCount';
 import { formatHeadword } from '@/modules/vocabulary/logic/savedWord';
+import type { WordSource } from '@/modules/vocabulary/logic/wordSource';
+import { SpanishText } from '@/modules/vocabulary/ui/SpanishText';
 import { SpeakButton } from '@/modules/vocabulary/ui/SpeakButton';
 
 import { type FindItRound, isRoundSettled, MAX_TRY_COUNT } from '../logic/findIt';
@@ -16,11 +18,12 @@ import { type FindItRound, isRoundSettled, MAX_TRY_COUNT } from '../logic/findIt
 interface FindItPromptProps {
   round: FindItRound;
   target: DailyObject;
+  source: WordSource;
   onNext: () => void;
 }
 
 /** The word to find. Its height is the same in every state, so the photo above never moves. */
-export function FindItPrompt({ round, target, onNext }: FindItPromptProps): ReactElement {
+export function FindItPrompt({ round, target, source, onNext }: FindItPromptProps): ReactElement {
   const styles = useStyles();
   const headword = formatHeadword(target);
   const remainingTryCount = MAX_TRY_COUNT - round.missCount;
@@ -29,16 +32,16 @@ export function FindItPrompt({ round, target, onNext }: FindItPromptProps): Reac
     <Footer style={round.isFound && styles.foundFooter}>
       <View style={styles.row}>
         <SpeakButton text={headword} />
-        <AppText
+        <SpanishText
           testID="find-it-word"
+          text={headword}
+          source={source}
+          isTappable={isRoundSettled(round)}
           variant="title"
-          isSpanish
           numberOfLines={2}
           adjustsFontSizeToFit
           style={styles.word}
-        >
-          {headword}
-        </AppText>
+        />
         {isRoundSettled(round) ? (
           <Button label="Next" onPress={onNext} style={styles.next} />
         ) : (

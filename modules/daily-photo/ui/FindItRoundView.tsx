@@ -39,12 +39,13 @@ interface Miss {
 function describeRound(round: FindItRound, target: DailyObject, miss: Miss | null): string {
   if (round.isFound) return `Found it: ${target.translation}`;
   if (isRoundSettled(round)) return `Here it is: ${target.translation}`;
-  if (miss?.object) return `That’s ${formatHeadword(miss.object)}. Try again.`;
+  if (miss?.object) return `That's ${formatHeadword(miss.object)}. Try again.`;
   return miss ? 'Not there. Try again.' : 'Where is it?';
 }
 
 export function FindItRoundView({
   dailyPhoto: { photo, objects },
+  source,
   header,
   showsList,
   onToggleList,
@@ -62,14 +63,14 @@ export function FindItRoundView({
   useEffect(() => void speak(headword), [speak, headword]);
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
 
-  function answer(isHit: boolean, chosen: Miss): void {
+  function submitTry(isHit: boolean, choice: Miss): void {
     if (isSettled) return;
     playOutcomeHaptic(isHit ? 'correct' : 'incorrect');
-    setMiss(isHit ? null : chosen);
+    setMiss(isHit ? null : choice);
     onChange(recordTry(game, isHit));
   }
 
-  function advance(): void {
+  function advanceRound(): void {
     setMiss(null);
     onChange(startNextRound(game));
   }
@@ -78,12 +79,12 @@ export function FindItRoundView({
     position: target.position,
     label: headword,
     isSelected: true,
-    onPress: () => openWordSheet({ sense: target, source: { photo, objects } }),
+    onPress: () => openWordSheet({ sense: target, source }),
   };
   return (
     <Screen
       header={header}
-      footer={<FindItPrompt round={round} target={target} onNext={advance} />}
+      footer={<FindItPrompt round={round} target={target} source={source} onNext={advanceRound} />}
     >
       <StageCaption showsList={showsList} onToggleList={onToggleList}>
         <AppText role="heading" variant="row" color={round.isFound ? 'primary' : 'text'}>
@@ -104,13 +105,14 @@ export function FindItRoundView({
                 label={object.translation}
                 state={isSettled && isTarget ? 'correct' : isLastMiss ? 'incorrect' : 'idle'}
                 isDisabled={isSettled}
-                onPress={() => answer(isTarget, { object })}
+                onPress={() => submitTry(isTarget, { object })}
               />
             );
           })}
         </View>
       ) : (
         <HotspotPhoto
+          source={source}
           photo={photo}
           knownObjects={objects.filter(({ lemma }) =>
             game.rounds.some((other) => other.lemma === lemma && isRoundSettled(other)),
@@ -119,7 +121,7 @@ export function FindItRoundView({
           outlinedObject={isSettled ? target : undefined}
           missPosition={miss?.position}
           onTap={(position) =>
-            answer(containsPosition(target, position), {
+            submitTry(containsPosition(target, position), {
               position,
               object: findObjectAt(objects, position),
             })

@@ -22,13 +22,12 @@ interface FindItStageProps extends StageProps {
 
 /** Shows the current round, or the summary after the last one. */
 export function FindItStage(props: FindItStageProps): ReactElement {
-  const { dailyPhoto, header, showsList, onToggleList, game, onReplay, onContinue } = props;
+  const { dailyPhoto, source, header, showsList, onToggleList, game, onReplay, onContinue } = props;
   const { photo, objects } = dailyPhoto;
   const round = game.rounds[game.roundIndex];
   const target = objects.find(({ lemma }) => lemma === round?.lemma);
   if (round && target) return <FindItRoundView {...props} round={round} target={target} />;
 
-  const source = { photo, objects };
   const markers = objects.map((object) => ({
     position: object.position,
     label: formatHeadword(object),
@@ -55,7 +54,7 @@ export function FindItStage(props: FindItStageProps): ReactElement {
       {showsList ? (
         <WordSenseList senses={objects} source={source} />
       ) : (
-        <HotspotPhoto photo={photo} markers={markers} knownObjects={objects} />
+        <HotspotPhoto source={source} photo={photo} markers={markers} knownObjects={objects} />
       )}
     </Screen>
   );

@@ -12,12 +12,14 @@ import { WholePhoto } from '@/components/photo/WholePhoto';
 import { createThemedStyles, useColors } from '@/components/themedStyles';
 import { durations, radii, shadows, spacing } from '@/constants/theme';
 import type { DailyObject, PhotoReference, Position } from '@/lib/api/schema';
+import type { WordSource } from '@/modules/vocabulary/logic/wordSource';
 import { WordSenseList } from '@/modules/vocabulary/ui/WordSenseList';
 
 const MISS_MARK_SIZE = 30;
 
 interface HotspotPhotoProps {
   photo: PhotoReference;
+  source: WordSource;
   markers: PhotoMarker[];
   outlinedObject?: DailyObject;
   missPosition?: Position;
@@ -30,7 +32,7 @@ interface HotspotPhotoProps {
 /** The whole photo with one object outlined. One gesture takes the taps for all polygons. */
 export function HotspotPhoto(props: HotspotPhotoProps): ReactElement {
   const styles = useStyles();
-  const { photo, knownObjects } = props;
+  const { photo, source, knownObjects } = props;
   const wholePhoto = (
     <WholePhoto photo={photo} renderOverlay={(size) => <Overlay {...props} size={size} />} />
   );
@@ -42,7 +44,7 @@ export function HotspotPhoto(props: HotspotPhotoProps): ReactElement {
         {wholePhoto}
       </View>
       {knownObjects.length > 0 ? (
-        <WordSenseList senses={knownObjects} source={{ photo, objects: knownObjects }} />
+        <WordSenseList senses={knownObjects} source={source} />
       ) : (
         <View style={styles.emptyList}>
           <Icon name="search" size={28} color="textMuted" />

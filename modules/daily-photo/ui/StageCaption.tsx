@@ -4,10 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { spacing } from '@/constants/theme';
 import type { DailyPhotoDetail } from '@/lib/api/schema';
+import type { WordSource } from '@/modules/vocabulary/logic/wordSource';
 
 /** What the Explore and Find it stages have in common. */
 export interface StageProps {
   dailyPhoto: DailyPhotoDetail;
+  source: WordSource;
   header: ReactNode;
   /** Replaces the photo with a list of its objects, for screen readers and for small objects. */
   showsList: boolean;

@@ -31,10 +31,11 @@ export function findPhotoFocus(objects: readonly PhotoObject[], text: string): P
 }
 
 /** Returns every Spanish text of `lesson` in which the learner can tap a word. */
-export function listSpanishTexts({ content, correction, turns }: LessonDetail): string[] {
+export function listSpanishTexts({ title, content, correction, turns }: LessonDetail): string[] {
   if (!content) return [];
   const { gapFill, reading, sentences, describe, opener } = content;
   return [
+    title,
     ...gapFill.map((item) => fillGap(item, [...item.acceptedAnswers, ...item.options].join(' '))),
     reading.title,
     reading.text,

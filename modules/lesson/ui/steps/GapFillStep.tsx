@@ -89,7 +89,14 @@ export function GapFillStep(props: StepProps & { item: GapItem }): ReactElement 
     </AnswerFeedback>
   ) : (
     <Footer style={styles.footer}>
-      {isKeyboardOpen && <IconButton {...MODE_SWITCHES[mode]} variant="tinted" size={sizes.button} onPress={switchMode} />}
+      {isKeyboardOpen && (
+        <IconButton
+          {...MODE_SWITCHES[mode]}
+          variant="tinted"
+          size={sizes.button}
+          onPress={switchMode}
+        />
+      )}
       <Button label="Check" isDisabled={!canCheck} onPress={checkAnswer} style={styles.check} />
     </Footer>
   );
@@ -131,10 +138,7 @@ export function GapFillStep(props: StepProps & { item: GapItem }): ReactElement 
       )}
       {!isChecked && !isKeyboardOpen && (
         <View style={styles.modeSwitch}>
-          <TextButton
-{...MODE_SWITCHES[mode]}
-            onPress={switchMode}
-          />
+          <TextButton {...MODE_SWITCHES[mode]} onPress={switchMode} />
         </View>
       )}
     </ExerciseScreen>

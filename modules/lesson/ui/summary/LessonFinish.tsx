@@ -1,71 +1,27 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import Animated, { FadeInDown } from 'react-native-reanimated';
+import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { Footer } from '@/components/Footer';
-import { Gradient } from '@/components/Gradient';
-import { PhotoWithMarkers } from '@/components/photo/PhotoWithMarkers';
-import { Screen } from '@/components/Screen';
-import { durations, spacing } from '@/constants/theme';
 import type { LessonDetail } from '@/lib/api/schema';
-import { playOutcomeHaptic } from '@/lib/feedback/haptics';
 import { formatCount } from '@/lib/text/formatCount';
-import { StreakCard } from '@/modules/streak/ui/StreakCard';
 
-import { returnHome } from '../lessonNavigation';
-import { LessonWords } from './LessonWords';
+import { getWordSource } from '../../logic/lessonWords';
+import { listStepScores } from '../../logic/stepScores';
+import { FinishScreen } from './FinishScreen';
 import { ScoreCard } from './ScoreCard';
 
 export function LessonFinish({ lesson }: { lesson: LessonDetail }): ReactElement {
-  useEffect(() => {
-    playOutcomeHaptic('correct');
-    AccessibilityInfo.announceForAccessibility('Lesson complete');
-  }, []);
-
+  const { title, photo, objects, level, score, stepResults } = lesson;
   return (
-    <Screen
-      contentStyle={styles.content}
-      footer={
-        <Footer>
-          <Button label="Done" onPress={returnHome} />
-        </Footer>
-      }
+    <FinishScreen
+      heading="Lesson complete"
+      photo={photo}
+      photoTitle={title}
+      source={getWordSource(lesson)}
     >
-      <PhotoWithMarkers photo={lesson.photo} style={styles.photo}>
-        <View style={styles.caption}>
-          <Gradient name="photoCaption" />
-          <AppText role="heading" variant="title" color="onHero" maxFontSizeMultiplier={1.3}>
-            Lesson complete
-          </AppText>
-          <AppText
-            variant="label"
-            color="onHero"
-            isSpanish
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
-          >
-            {lesson.title}
-          </AppText>
-        </View>
-      </PhotoWithMarkers>
-      <Animated.View entering={FadeInDown.duration(durations.slow)}>
-        <ScoreCard
-          lesson={lesson}
-          caption={`${formatCount(lesson.objects.length, 'word')} · Level ${lesson.level}`}
-        />
-      </Animated.View>
-      <Animated.View entering={FadeInDown.duration(durations.slow).delay(durations.fast)}>
-        <StreakCard />
-      </Animated.View>
-      <LessonWords lesson={lesson} title="New words" />
-    </Screen>
+      <ScoreCard
+        score={score}
+        caption={`${formatCount(objects.length, 'word')} · Level ${level}`}
+        stepScores={listStepScores(stepResults)}
+      />
+    </FinishScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingTop: spacing.lg },
-  photo: { height: 190, justifyContent: 'flex-end' },
-  caption: { padding: spacing.lg, paddingTop: 5 * spacing.xl },
-});

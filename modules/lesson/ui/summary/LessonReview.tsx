@@ -8,6 +8,7 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import type { LessonContent, LessonDetail } from '@/lib/api/schema';
 import { goBack } from '@/lib/navigation/goBack';
 import { CorrectionCards } from '@/modules/tutor/ui/CorrectionCards';
+import { SpanishText } from '@/modules/vocabulary/ui/SpanishText';
 
 import { getWordSource } from '../../logic/lessonWords';
 import { listReviewedAnswers } from '../../logic/reviewedAnswers';
@@ -18,13 +19,14 @@ import {
   READING_STEP,
   SENTENCES_STEP,
 } from '../../logic/steps';
+import { listStepScores } from '../../logic/stepScores';
 import { ConversationMessages } from '../ConversationMessages';
 import { DeleteLessonButton } from '../DeleteLessonButton';
 import { GrammarTipCard } from '../GrammarTipCard';
 import { LabelledPhoto } from '../LabelledPhoto';
 import { ReadingCard } from '../ReadingCard';
 import { AnswerReview } from './AnswerReview';
-import { LessonWords } from './LessonWords';
+import { PhotoWords } from './PhotoWords';
 import { ScoreCard } from './ScoreCard';
 
 const SECTIONS = [
@@ -55,10 +57,16 @@ export function LessonReview({ lesson, content }: LessonReviewProps): ReactEleme
   return (
     <Screen
       header={
-        <ScreenHeader
-          title={lesson.title}
-          trailing={<DeleteLessonButton lesson={lesson} onDeleted={goBack} />}
-        />
+        <ScreenHeader trailing={<DeleteLessonButton lesson={lesson} onDeleted={goBack} />}>
+          <SpanishText
+            role="heading"
+            text={lesson.title}
+            source={source}
+            variant="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+          />
+        </ScreenHeader>
       }
     >
       <SegmentedControl segments={SECTIONS} value={section} onChange={setSection} />
@@ -66,10 +74,11 @@ export function LessonReview({ lesson, content }: LessonReviewProps): ReactEleme
         <>
           <LabelledPhoto photo={lesson.photo} source={source} />
           <ScoreCard
-            lesson={lesson}
+            score={lesson.score}
+            stepScores={listStepScores(lesson.stepResults)}
             caption={`Level ${lesson.level} · ${format(lesson.startedAt, 'd MMM yyyy')}`}
           />
-          <LessonWords lesson={lesson} title="Words" />
+          <PhotoWords title="Words" source={source} />
         </>
       )}
       {section === 'exercises' && (

@@ -2,27 +2,23 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
 import { SectionHeader } from '@/components/SectionHeader';
-import type { LessonDetail } from '@/lib/api/schema';
 import { showToast } from '@/lib/feedback/toasts';
 import { openPaywall } from '@/modules/billing/ui/openPaywall';
 import { openPractice } from '@/modules/practice/ui/openPractice';
 import { getSavedWords, useSavedWords } from '@/modules/vocabulary/data/useSavedWords';
 import { useSaveWord } from '@/modules/vocabulary/data/useSaveWord';
 import { findSavedWord } from '@/modules/vocabulary/logic/savedWord';
+import type { WordSource } from '@/modules/vocabulary/logic/wordSource';
 import { WordSenseList } from '@/modules/vocabulary/ui/WordSenseList';
 
-import { getWordSource } from '../../logic/lessonWords';
+interface PhotoWordsProps {
+  title: string;
+  source: WordSource;
+}
 
 /** The photo's words, each with Save, and a button that practises them all. */
-export function LessonWords({
-  lesson,
-  title,
-}: {
-  lesson: LessonDetail;
-  title: string;
-}): ReactElement {
-  const { objects } = lesson;
-  const source = getWordSource(lesson);
+export function PhotoWords({ title, source }: PhotoWordsProps): ReactElement {
+  const { objects = [] } = source;
   const saveWord = useSaveWord();
   const { words = [] } = useSavedWords();
   const areAllSaved = objects.every((object) => findSavedWord(words, object));

@@ -7,26 +7,20 @@ import { Divider } from '@/components/Divider';
 import { ProgressBar } from '@/components/ProgressBar';
 import { ScoreRing } from '@/components/ScoreRing';
 import { spacing } from '@/constants/theme';
-import type { LessonDetail, LessonStepResult } from '@/lib/api/schema';
 import { getScoreTitle } from '@/modules/tutor/logic/scoreTitle';
 
-import { DESCRIBE_STEP, STEP_TITLES } from '../../logic/steps';
+import type { StepScore } from '../../logic/stepScores';
 
 const RING_SIZE = 96;
 
-function formatResult({ step, correctCount, total, score }: LessonStepResult): string {
-  return step < DESCRIBE_STEP ? `${correctCount}/${total}` : String(score);
+interface ScoreCardProps {
+  /** From 0 to 100, or null until the server has every step's result. */
+  score: number | null;
+  caption: string;
+  stepScores: readonly StepScore[];
 }
 
-/** The lesson's score over that of each step. The server computes them all. */
-export function ScoreCard({
-  lesson,
-  caption,
-}: {
-  lesson: LessonDetail;
-  caption: string;
-}): ReactElement {
-  const { score, stepResults } = lesson;
+export function ScoreCard({ score, caption, stepScores }: ScoreCardProps): ReactElement {
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
@@ -41,22 +35,19 @@ export function ScoreCard({
         </View>
       </View>
       <Divider />
-      {stepResults.map((result) => {
-        const title = STEP_TITLES[result.step - 1] ?? '';
-        return (
-          <View key={result.step} style={styles.row}>
-            <AppText variant="label" style={styles.stepTitle}>
-              {title}
-            </AppText>
-            <View style={styles.grow}>
-              <ProgressBar label={`${title} score`} progress={result.score / 100} />
-            </View>
-            <AppText variant="label" color="textMuted" style={styles.result}>
-              {formatResult(result)}
-            </AppText>
+      {stepScores.map(({ title, fraction, label }) => (
+        <View key={title} style={styles.row}>
+          <AppText variant="label" style={styles.stepTitle}>
+            {title}
+          </AppText>
+          <View style={styles.grow}>
+            <ProgressBar label={`${title} score`} progress={fraction} />
           </View>
-        );
-      })}
+          <AppText variant="label" color="textMuted" style={styles.result}>
+            {label}
+          </AppText>
+        </View>
+      ))}
     </Card>
   );
 }
