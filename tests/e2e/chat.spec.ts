@@ -4,10 +4,10 @@ import { PAYWALL_COPY } from '@/modules/billing/logic/paywallCopy';
 
 import { goOffline, goOnline, openApp } from './support/app';
 import { sendChatMessages } from './support/chat';
-import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { createLearner } from './support/learners';
 import { getButton, openLessonAtStep, pressButton, sendAnswer } from './support/lessons';
+import { dropPostResponses, holdPostRequests } from './support/requests';
 
 test('a message from Home gets a reply and a better way to say it', async ({ page }) => {
   await openApp(page, { learner: await createLearner() });
@@ -106,11 +106,7 @@ test('the tutor opened inside a lesson keeps its messages with that lesson', asy
 
 test('a message whose response is lost appears once, with its reply', async ({ page }) => {
   await openApp(page, { learner: await createLearner(), path: '/tutor' });
-  await page.route(`${API_URL}/chat`, async (route) => {
-    if (route.request().method() !== 'POST') return route.fallback();
-    await route.fetch();
-    await route.abort();
-  });
+  await dropPostResponses(page, '/chat');
 
   await sendAnswer(page, 'Me gusta el café');
 
@@ -140,7 +136,7 @@ test('a message joins the conversation on screen, not a later one from another p
 test('the conversation cannot be switched while a message is in flight', async ({ page }) => {
   await openApp(page, { learner: await createLearner(), path: '/tutor' });
   await expect(page.getByText('What shall we talk about?')).toBeVisible();
-  await page.route(`${API_URL}/chat`, () => undefined);
+  await holdPostRequests(page, '/chat');
 
   await sendAnswer(page, 'Hola');
 

@@ -19,6 +19,7 @@ import {
   snapPhoto,
   tapTiles,
 } from './support/lessons';
+import { dropPostResponses, holdPostRequests } from './support/requests';
 
 test('a photo becomes a lesson that plays to Finish', async ({ page }) => {
   test.slow();
@@ -128,6 +129,31 @@ test('Finish saves the new words and opens practice for them', async ({ page }) 
   await expect
     .poll(async () => (await learner.api.GET('/words')).data.items.length)
     .toBe(lesson.objects.length);
+});
+
+test('a description that is being checked when the lesson closes is shown on return', async ({
+  page,
+}) => {
+  await openLessonAtStep(page, await createLearner(), 4);
+  const releaseRequests = await holdPostRequests(page, '/corrections');
+  await describePhoto(page, 'Hay una taza.');
+
+  await pressButton(page, 'Close');
+  await pressButton(page, /^Continue lesson/);
+  await expect(getButton(page, 'Checking…')).toBeVisible();
+  releaseRequests();
+
+  await expect(page.getByText('Better way to say it')).toBeVisible();
+});
+
+test('an answer whose response is lost is not offered for the next question', async ({ page }) => {
+  const { id } = await openLessonAtStep(page, await createLearner(), 5);
+  await dropPostResponses(page, `/lessons/${id}/turns`);
+
+  await sendAnswer(page, 'Me gusta el café');
+
+  await expect(page.getByText('Question 2 of')).toBeVisible();
+  await expect(page.getByLabel('Your message')).toHaveValue('');
 });
 
 test.describe('after an app kill', () => {

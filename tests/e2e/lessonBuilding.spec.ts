@@ -1,5 +1,4 @@
 import { goOffline, goOnline, openApp } from './support/app';
-import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { createLearner } from './support/learners';
 import {
@@ -9,23 +8,13 @@ import {
   requestLesson,
   snapPhoto,
 } from './support/lessons';
+import { holdPostRequests } from './support/requests';
 
 const MODEL_SWITCH = { tag: '@model-switch' };
 
-/** Holds every `POST /lessons` until the returned function is called. */
-async function holdCreationRequest(page) {
-  let releaseRequest;
-  const release = new Promise((resolve) => (releaseRequest = resolve));
-  await page.route(`${API_URL}/lessons`, async (route) => {
-    if (route.request().method() === 'POST') await release;
-    await route.fallback();
-  });
-  return releaseRequest;
-}
-
 test("the photo's words appear before the server has created the lesson", async ({ page }) => {
   await openApp(page, { learner: await createLearner() });
-  await holdCreationRequest(page);
+  await holdPostRequests(page, '/lessons');
 
   await snapPhoto(page);
 
@@ -51,7 +40,7 @@ test(
     const learner = await createLearner();
     await setModel({ mode: 'hang', taskNames: LESSON_TASK_NAMES });
     await openApp(page, { learner });
-    const releaseRequest = await holdCreationRequest(page);
+    const releaseRequest = await holdPostRequests(page, '/lessons');
     await snapPhoto(page);
     await expect(getButton(page, 'Building your lesson…')).toBeVisible();
 
@@ -99,7 +88,7 @@ test(
 test('a lesson used on another phone meanwhile leads to the Paywall', async ({ page }) => {
   const learner = await createLearner();
   await openApp(page, { learner });
-  const releaseRequest = await holdCreationRequest(page);
+  const releaseRequest = await holdPostRequests(page, '/lessons');
   await snapPhoto(page);
   await expect(getButton(page, 'Building your lesson…')).toBeVisible();
 

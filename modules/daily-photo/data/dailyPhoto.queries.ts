@@ -9,9 +9,10 @@ import { queryClient } from '@/lib/query/queryClient';
 import { meQuery, refreshMe } from '@/modules/auth/data/me.queries';
 
 /** Its data is null if no photo has been published. */
-const dailyPhotoQuery = queryOptions<DailyPhotoDetail | null>({
+const dailyPhotoQuery = queryOptions({
   queryKey: ['dailyPhoto'],
-  queryFn: () => callApi((api) => api.GET('/daily-photo')),
+  // openapi-fetch widens the [x, y] tuples of a polygon to arrays.
+  queryFn: () => callApi((api) => api.GET('/daily-photo')) as Promise<DailyPhotoDetail | null>,
 });
 
 /**

@@ -21,8 +21,8 @@ export function findObjectAt<Item extends Outlined>(
 
 /** The shoelace formula. */
 function computeArea({ polygon }: Outlined): number {
-  const doubledArea = polygon.reduce((sum, [x = 0, y = 0], index) => {
-    const [nextX = 0, nextY = 0] = polygon[(index + 1) % polygon.length] ?? [];
+  const doubledArea = polygon.reduce((sum, [x, y], index) => {
+    const [nextX, nextY] = polygon[(index + 1) % polygon.length] ?? [x, y];
     return sum + x * nextY - nextX * y;
   }, 0);
   return Math.abs(doubledArea) / 2;

@@ -84,7 +84,7 @@ function Overlay({
             <Svg {...size}>
               <Polygon
                 points={outlinedObject.polygon
-                  .map(([x = 0, y = 0]) => `${x * size.width},${y * size.height}`)
+                  .map(([x, y]) => `${x * size.width},${y * size.height}`)
                   .join(' ')}
                 fill={colors.accent}
                 fillOpacity={0.3}

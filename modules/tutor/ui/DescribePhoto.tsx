@@ -99,6 +99,7 @@ function DescriptionForm({
       photoProps={{ photo, focus }}
       maxPhotoHeight={isPortrait ? PORTRAIT_PHOTO_HEIGHT : LANDSCAPE_PHOTO_HEIGHT}
       scrollKey={draftName}
+      hidesOfflineBanner={error !== null}
       footer={
         <Footer>
           {error && <ErrorNotice error={error} />}

@@ -26,6 +26,7 @@ interface ExerciseScreenProps {
   /** The content scrolls to `scrollAnchor` whenever either value changes. */
   scrollKey: string | number;
   scrollAnchor?: 'start' | 'end';
+  hidesOfflineBanner?: boolean;
 }
 
 /** A `Screen` under a photo header. An open keyboard shrinks the photo and scrolls to the end. */
@@ -36,6 +37,7 @@ export function ExerciseScreen({
   maxPhotoHeight = DEFAULT_MAX_PHOTO_HEIGHT,
   scrollKey,
   scrollAnchor = 'start',
+  hidesOfflineBanner,
   children,
 }: PropsWithChildren<ExerciseScreenProps>): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
@@ -55,7 +57,12 @@ export function ExerciseScreen({
   }, [scrollKey, scrollAnchor, isKeyboardOpen, freeHeight]);
 
   return (
-    <Screen header={header} footer={footer} scrollRef={scrollRef}>
+    <Screen
+      header={header}
+      footer={footer}
+      scrollRef={scrollRef}
+      hidesOfflineBanner={hidesOfflineBanner}
+    >
       {photoProps && <PhotoHeader {...photoProps} style={{ height: photoHeight }} />}
       {children}
     </Screen>

@@ -56,6 +56,7 @@ export function ConversationStep(props: StepProps & { onFinish: () => void }): R
       footer={footer}
       scrollKey={`${turns.length} ${submission.isSending}`}
       scrollAnchor="end"
+      hidesOfflineBanner={submission.error !== null}
     >
       <View style={styles.messages}>
         <ConversationMessages opener={content.opener} turns={turns} source={source} />
