@@ -1,10 +1,17 @@
 """The three concurrent model calls that write a custom topic."""
 
+from typing import Annotated
+
 from pydantic import field_validator
 
 from ojeada.dictionary.tasks import SenseOutput
-from ojeada.llm.task import ModelOutput, ModelTask, Text, trim_items
+from ojeada.llm.task import ModelOutput, ModelTask, Text, keep_valid_items, trim_items
 from ojeada.teaching.learner import LearnerInput
+
+MIN_WORD_COUNT = 8
+MAX_WORD_COUNT = 20
+MIN_PHRASE_COUNT = 4
+MAX_PHRASE_COUNT = 8
 
 
 class TopicInput(LearnerInput):
@@ -18,13 +25,13 @@ class TopicWordOutput(SenseOutput):
 
 class TopicWordsOutput(ModelOutput):
     spanish_title: Text
-    words: list[TopicWordOutput]
+    words: Annotated[list[TopicWordOutput], keep_valid_items(MIN_WORD_COUNT, MAX_WORD_COUNT)]
 
     @field_validator("words")
     @classmethod
-    def trim_words(cls, words: list[TopicWordOutput]) -> list[TopicWordOutput]:
+    def remove_duplicate_words(cls, words: list[TopicWordOutput]) -> list[TopicWordOutput]:
         words_by_lemma = {word.lemma.casefold(): word for word in words}
-        return trim_items(list(words_by_lemma.values()), 8, 20)
+        return trim_items(list(words_by_lemma.values()), MIN_WORD_COUNT, MAX_WORD_COUNT)
 
 
 class TopicSentenceOutput(ModelOutput):
@@ -33,13 +40,17 @@ class TopicSentenceOutput(ModelOutput):
 
 
 class TopicPhrasesOutput(ModelOutput):
-    phrases: list[TopicSentenceOutput]
+    phrases: Annotated[
+        list[TopicSentenceOutput], keep_valid_items(MIN_PHRASE_COUNT, MAX_PHRASE_COUNT)
+    ]
 
     @field_validator("phrases")
     @classmethod
-    def trim_phrases(cls, phrases: list[TopicSentenceOutput]) -> list[TopicSentenceOutput]:
+    def remove_duplicate_phrases(
+        cls, phrases: list[TopicSentenceOutput]
+    ) -> list[TopicSentenceOutput]:
         phrases_by_text = {phrase.text.casefold(): phrase for phrase in phrases}
-        return trim_items(list(phrases_by_text.values()), 4, 8)
+        return trim_items(list(phrases_by_text.values()), MIN_PHRASE_COUNT, MAX_PHRASE_COUNT)
 
 
 class TopicStoryOutput(ModelOutput):

@@ -97,6 +97,14 @@ async def test_duplicate_words_are_removed(client, premium_learner, model):
     assert len(topic["content"]["words"]) == 8
 
 
+async def test_invalid_word_is_dropped_without_a_retry(client, premium_learner, model):
+    model.queue_answers(WORDS, build_words([*"abcdefgh", " "]))
+
+    topic = await generate_topic(client, premium_learner)
+
+    assert (len(topic["content"]["words"]), model.count_requests(WORDS)) == (8, 1)
+
+
 async def test_concurrent_requests_with_one_id_generate_once(client, premium_learner, model):
     topic_id = str(uuid4())
 
