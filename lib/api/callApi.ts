@@ -4,11 +4,14 @@ import * as z from 'zod/mini';
 import { setServerReachable } from '@/lib/network/connectivity';
 
 import { getAuthorizationHeaders, getConnection } from './connection';
-import { ApiError, NetworkError } from './errors';
+import { ApiError, NetworkError, SessionChangedError } from './errors';
 import type { paths } from './schema';
 
 /** Longer than the server's 45 s model deadline plus a photo upload. */
-const REQUEST_TIMEOUT_MS = 60_000;
+export const REQUEST_TIMEOUT_MS = 60_000;
+
+/** What a reverse proxy answers, with a body of its own, while the server behind it is down. */
+const GATEWAY_STATUSES = [502, 503, 504];
 
 const errorBodySchema = z.object({ code: z.string(), message: z.string() });
 
@@ -18,24 +21,19 @@ interface ApiResult<Data> {
   response: Response;
 }
 
+type SendRequest<Data> = (api: Client<paths>) => Promise<ApiResult<Data>>;
+
 /**
  * Sends one request and returns the response body. Throws ApiError or NetworkError.
  *
  * @example const me = await callApi((api) => api.GET('/me'));
  */
-export async function callApi<Data>(
-  sendRequest: (api: Client<paths>) => Promise<ApiResult<Data>>,
-): Promise<Data> {
-  const { apiUrl, token } = getConnection();
-  const api = createClient<paths>({
-    baseUrl: apiUrl,
-    headers: getAuthorizationHeaders(),
-    fetch: fetchWithTimeout,
+export async function callApi<Data>(sendRequest: SendRequest<Data>): Promise<Data> {
+  const { token } = getConnection();
+  const { data, error, response } = await sendWithTimeout(sendRequest).finally(() => {
+    // A late outcome must not reach the next account's cache, or be retried with its token.
+    if (token !== getConnection().token) throw new SessionChangedError();
   });
-  const { data, error, response } = await sendRequest(api);
-
-  // A late response must not reach the cache of the next account.
-  if (token !== getConnection().token) throw new Error('The session changed during the request');
   if (response.ok) return data as Data;
 
   const errorBody = errorBodySchema.safeParse(error);
@@ -44,19 +42,40 @@ export async function callApi<Data>(
   throw new ApiError(response.status, errorBody.data.code, errorBody.data.message);
 }
 
-async function fetchWithTimeout(request: Request): Promise<Response> {
-  const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
-  request.signal.addEventListener('abort', () => controller.abort());
+/** The timeout covers the response body too. Records whether the server is reachable. */
+async function sendWithTimeout<Data>(sendRequest: SendRequest<Data>): Promise<ApiResult<Data>> {
+  const timeout = new AbortController();
+  const timer = setTimeout(() => timeout.abort(), REQUEST_TIMEOUT_MS);
+  let sentRequest: Request | undefined;
+  const api = createClient<paths>({
+    baseUrl: getConnection().apiUrl,
+    headers: getAuthorizationHeaders(),
+    fetch(request) {
+      sentRequest = request;
+      return fetch(request, { signal: AbortSignal.any([request.signal, timeout.signal]) });
+    },
+  });
+
   try {
-    const response = await fetch(request, { signal: controller.signal });
+    const result = await sendRequest(api);
+    assertServerAnswered(result);
     setServerReachable(true);
-    return response;
+    return result;
   } catch (error) {
-    if (request.signal.aborted) throw error;
+    if (!sentRequest || sentRequest.signal.aborted) throw error;
     setServerReachable(false);
-    throw new NetworkError(`No response to a ${request.method} request`, { cause: error });
+    throw new NetworkError(`No complete response to a ${sentRequest.method} request`, {
+      cause: error,
+    });
   } finally {
     clearTimeout(timer);
+  }
+}
+
+function assertServerAnswered({ data, error, response: { status } }: ApiResult<unknown>): void {
+  // On Android, expo/fetch resolves a body that is cut off with the bytes received so far.
+  if (status === 200 && data === undefined) throw new Error('The response body is empty');
+  if (GATEWAY_STATUSES.includes(status) && !errorBodySchema.safeParse(error).success) {
+    throw new Error(`A proxy answered with status ${status}`);
   }
 }

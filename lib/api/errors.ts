@@ -10,9 +10,15 @@ export class ApiError extends Error {
   }
 }
 
-/** The request got no response: the device is offline, or the server is unreachable or timed out. */
+/** No complete response arrived: the device is offline, or the server is unreachable or timed out. */
 export class NetworkError extends Error {
   override name = 'NetworkError';
+}
+
+/** The learner signed out, or in to another account, while the request was in flight. */
+export class SessionChangedError extends Error {
+  override name = 'SessionChangedError';
+  override message = 'The session changed during the request';
 }
 
 export function hasStatus(error: unknown, ...statuses: number[]): error is ApiError {

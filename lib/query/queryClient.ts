@@ -1,6 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 
-import { ApiError } from '@/lib/api/errors';
+import { ApiError, SessionChangedError } from '@/lib/api/errors';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -13,6 +13,7 @@ declare module '@tanstack/react-query' {
 
 /** Retries once, unless the API refused the request or has already retried the model (502, 504). */
 function shouldRetry(failureCount: number, error: Error): boolean {
+  if (error instanceof SessionChangedError) return false;
   const isFinal = error instanceof ApiError && error.status !== 500 && error.status !== 503;
   return failureCount < 1 && !isFinal;
 }
