@@ -9,7 +9,7 @@ import type {
 } from '@/lib/api/schema';
 import { showToast } from '@/lib/feedback/toasts';
 
-import { eraseSession, startSession } from './session';
+import { deleteAccount, startSession } from './session';
 
 type AccountMutation<Request> = UseMutationResult<void, Error, Request>;
 
@@ -45,10 +45,7 @@ export function useResetPassword(): AccountMutation<PasswordResetRequest> {
 
 export function useDeleteAccount(): AccountMutation<void> {
   return useMutation({
-    async mutationFn() {
-      await callApi((api) => api.DELETE('/me'));
-      await eraseSession();
-    },
+    mutationFn: deleteAccount,
     onSuccess: () => showToast({ message: 'Your account is deleted. ¡Hasta pronto!' }),
   });
 }

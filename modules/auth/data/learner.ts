@@ -18,19 +18,20 @@ export const LearnerContext = createContext<Learner | null>(null);
 /** The value for `LearnerContext`: cached `Me` with unsent profile changes and today's limits. */
 export function useLoadedLearner(): Learner | null {
   const isSignedIn = useSession(({ status }) => status === 'signedIn');
-  const { data: me } = useQuery({ ...meQuery, enabled: isSignedIn });
+  const { data: me, dataUpdatedAt } = useQuery({ ...meQuery, enabled: isSignedIn });
   const pendingChanges = usePendingPayloads(profileUpdate);
   const today = useToday();
 
   return useMemo(() => {
     if (!isSignedIn || !me?.profile) return null;
+    const fetchedAt = new Date(dataUpdatedAt);
     return {
       ...me,
       profile: Object.assign({}, me.profile, ...pendingChanges),
-      entitlement: getCurrentEntitlement(me.entitlement, new Date()),
-      quota: getCurrentQuota(me.quota, today),
+      entitlement: getCurrentEntitlement(me.entitlement, fetchedAt, new Date()),
+      quota: getCurrentQuota(me.quota, fetchedAt, today),
     };
-  }, [isSignedIn, me, pendingChanges, today]);
+  }, [isSignedIn, me, dataUpdatedAt, pendingChanges, today]);
 }
 
 /** The signed-in learner. Available on every route under `app/(learner)`. */

@@ -1,6 +1,8 @@
+import { focusManager } from '@tanstack/react-query';
 import { useCalendars } from 'expo-localization';
 import { useEffect, useEffectEvent } from 'react';
 
+import { subscribeToClock } from '@/lib/dates/subscribeToClock';
 import { useToday } from '@/lib/dates/useToday';
 
 import { useMe } from './learner';
@@ -20,6 +22,11 @@ export function useCalendarSync(): void {
   }, [timeZone]);
 
   useEffect(() => {
-    if (quota.localDate < today) void refreshMe();
+    if (quota.localDate >= today) return;
+    void refreshMe();
+    // If the phone's clock is ahead, the server's day starts later.
+    return subscribeToClock(() => {
+      if (focusManager.isFocused()) void refreshMe();
+    });
   }, [quota.localDate, today]);
 }
