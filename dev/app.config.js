@@ -1,6 +1,6 @@
 const { expo } = require('../app.json');
 
-/** The release configuration, with its asset paths relative to this directory. */
-const config = JSON.parse(JSON.stringify(expo).replaceAll('"./assets/', '"../assets/'));
+/** The release configuration, with its asset and plugin paths relative to this directory. */
+const config = JSON.parse(JSON.stringify(expo).replaceAll('"./', '"../'));
 
 module.exports = { ...config, platforms: [...config.platforms, 'web'] };

@@ -4,6 +4,9 @@ import { showToast } from '@/lib/feedback/toasts';
 
 const FORMAT_VERSION = 1;
 
+/** Android can write a value over 2 MB, but then fails every read that includes it. */
+export const MAX_VALUE_BYTES = 1_900_000;
+
 /** The open account's values, mirrored in memory as JSON so that reads are synchronous. */
 let account: { keyPrefix: string; values: Map<string, string> } | null = null;
 
@@ -31,12 +34,16 @@ export function listStoredNames(prefix: string): string[] {
   return [...(account?.values.keys() ?? [])].filter((name) => name.startsWith(prefix));
 }
 
-/** Stores `value` as JSON, which must stay under Android's 2 MB limit. A failure is shown. */
+/**
+ * Stores `value` as JSON. A failure is shown. A value over `MAX_VALUE_BYTES`, such as a very long
+ * cached conversation, is kept in memory only, and the stored one stays as it was.
+ */
 export async function writeStoredValue(name: string, value: unknown): Promise<void> {
   if (!account) return;
   const json = JSON.stringify(value);
   if (account.values.get(name) === json) return;
   account.values.set(name, json);
+  if (new TextEncoder().encode(json).length > MAX_VALUE_BYTES) return;
   try {
     await AsyncStorage.setItem(account.keyPrefix + name, json);
   } catch {
