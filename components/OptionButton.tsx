@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { type ColorName, radii, sizes, spacing } from '@/constants/theme';
@@ -43,6 +43,7 @@ interface OptionButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
+/** `children` replaces the text of `label`, which screen readers still read. */
 export function OptionButton({
   label,
   onPress,
@@ -53,15 +54,17 @@ export function OptionButton({
   isDisabled,
   isSpanish,
   style,
-}: OptionButtonProps): ReactElement {
+  children,
+}: PropsWithChildren<OptionButtonProps>): ReactElement {
   const colors = useColors();
   const { background, border, text, icon } = APPEARANCES[state];
   const isGraded = state === 'correct' || state === 'incorrect';
+  const ungradedLabel = children ? label : undefined;
   return (
     <Touchable
       role={role}
       aria-checked={role === 'button' ? undefined : state === 'selected'}
-      aria-label={isGraded ? `${label}, ${state}` : undefined}
+      aria-label={isGraded ? `${label}, ${state}` : ungradedLabel}
       accessibilityLanguage={isSpanish ? 'es' : undefined}
       disabled={isDisabled}
       onPress={onPress}
@@ -74,7 +77,7 @@ export function OptionButton({
       {leading}
       <View style={styles.text}>
         <AppText variant="row" color={text}>
-          {label}
+          {children ?? label}
         </AppText>
         {description !== undefined && (
           <AppText variant="caption" color="textMuted">

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement, ReactNode, Ref } from 'react';
 import {
   KeyboardAvoidingView,
-  ScrollView,
+  type ScrollView,
   type StyleProp,
   View,
   type ViewStyle,
@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/constants/theme';
 
+import { FormScrollView } from './FormScrollView';
 import { OfflineBanner } from './OfflineBanner';
 import { createThemedStyles } from './themedStyles';
 
@@ -57,13 +58,9 @@ export function Screen({
       {!hidesOfflineBanner && <OfflineBanner />}
       {header}
       {isScrollable ? (
-        <ScrollView
-          ref={scrollRef}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={contentStyles}
-        >
+        <FormScrollView ref={scrollRef} contentContainerStyle={contentStyles}>
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={[styles.fixedContent, contentStyles]}>{children}</View>
       )}

@@ -13,6 +13,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { durations, radii, spacing } from '@/constants/theme';
 
 import { createThemedStyles } from './themedStyles';
+import { ModalToastHost } from './ToastHost';
 
 const DISMISS_DISTANCE = 80;
 
@@ -62,6 +63,7 @@ export function Sheet({ label, onClose, children }: PropsWithChildren<SheetProps
             </Animated.View>
           </Animated.View>
         </KeyboardAvoidingView>
+        <ModalToastHost />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -1,9 +1,11 @@
+import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing } from '@/constants/theme';
+import { radii, spacing } from '@/constants/theme';
 
+import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { createThemedStyles } from '../themedStyles';
 import { Touchable } from '../Touchable';
@@ -21,6 +23,11 @@ export function PhotoHeader({ style, ...photoProps }: PhotoWithMarkersProps): Re
     <>
       <Touchable aria-label="Open the whole photo" onPress={() => setIsOpen(true)} style={style}>
         <PhotoWithMarkers {...photoProps} style={StyleSheet.absoluteFill} />
+        {!photoProps.isThumbnail && (
+          <View style={styles.expandBadge}>
+            <Icon name="expand" size={14} color="onHero" />
+          </View>
+        )}
       </Touchable>
       <Modal
         visible={isOpen}
@@ -31,6 +38,7 @@ export function PhotoHeader({ style, ...photoProps }: PhotoWithMarkersProps): Re
         onRequestClose={close}
       >
         <View style={styles.viewer}>
+          <StatusBar style="light" />
           <PhotoImage
             photo={photoProps.photo}
             contentFit="contain"
@@ -46,6 +54,14 @@ export function PhotoHeader({ style, ...photoProps }: PhotoWithMarkersProps): Re
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  expandBadge: {
+    position: 'absolute',
+    right: spacing.sm,
+    bottom: spacing.sm,
+    padding: spacing.xs + 2,
+    borderRadius: radii.pill,
+    backgroundColor: colors.photoScrim,
+  },
   viewer: { flex: 1, backgroundColor: colors.photoBackdrop },
   closeButton: { position: 'absolute', left: spacing.screen },
 }));

@@ -1,9 +1,9 @@
+import { onlineManager } from '@tanstack/react-query';
 import { Image, type ImageProps, type ImageSource } from 'expo-image';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
 
 import { durations } from '@/constants/theme';
 import { getAuthorizedSource } from '@/lib/api/connection';
-import { useIsOnline } from '@/lib/network/connectivity';
 
 import type { Size } from './photoLayout';
 
@@ -15,12 +15,15 @@ interface PhotoImageProps extends Omit<ImageProps, 'source'> {
   isThumbnail?: boolean;
 }
 
-/** Loads `photo` through the disk cache. Offline, a cached thumbnail replaces an uncached photo. */
+/**
+ * Loads `photo` through the disk cache. If it fails to load, its thumbnail replaces it, and the
+ * load is repeated on reconnection.
+ */
 export function PhotoImage({ photo, isThumbnail, ...imageProps }: PhotoImageProps): ReactElement {
-  const isOnline = useIsOnline();
   const photoId = 'id' in photo ? photo.id : null;
   const [failedPhotoId, setFailedPhotoId] = useState<string | null>(null);
-  const loadsThumbnail = isThumbnail || (!isOnline && failedPhotoId === photoId);
+  const [retryCount, setRetryCount] = useState(0);
+  const loadsThumbnail = isThumbnail || failedPhotoId === photoId;
   const serverSource = useMemo(
     () =>
       photoId &&
@@ -28,8 +31,18 @@ export function PhotoImage({ photo, isThumbnail, ...imageProps }: PhotoImageProp
     [photoId, loadsThumbnail],
   );
 
+  useEffect(() => {
+    if (failedPhotoId === null) return;
+    return onlineManager.subscribe((hasReconnected) => {
+      if (!hasReconnected) return;
+      setFailedPhotoId(null);
+      setRetryCount((count) => count + 1);
+    });
+  }, [failedPhotoId]);
+
   return (
     <Image
+      key={retryCount}
       source={'source' in photo ? photo.source : serverSource}
       recyclingKey={photoId}
       cachePolicy="memory-disk"
