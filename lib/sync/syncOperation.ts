@@ -14,7 +14,7 @@ export interface SyncOperation<Payload> {
 
 const operations = new Map<string, SyncOperation<unknown>>();
 
-/** Call at the top level of a `*.sync.ts` file in `modules/`; `Root` loads those at start. */
+/** Call at the top level of a `*.sync.ts` file that modules/home/data/syncOperations.ts imports. */
 export function defineSyncOperation<Payload>(
   operation: SyncOperation<Payload>,
 ): SyncOperation<Payload> {

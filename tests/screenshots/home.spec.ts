@@ -1,5 +1,6 @@
 import accounts from '@/dev/accounts.json';
 import { goOffline, openApp } from '@/tests/e2e/support/app';
+import { API_URL } from '@/tests/e2e/support/environment';
 import { expect, test } from '@/tests/e2e/support/fixtures';
 import { createLearner, signInSeededLearner } from '@/tests/e2e/support/learners';
 import { createLessonAtStep, getButton, pressButton } from '@/tests/e2e/support/lessons';
@@ -32,6 +33,41 @@ test('unfinished lesson', async ({ page }) => {
   await openApp(page, { learner });
   await expect(getButton(page, /^Continue lesson/)).toBeVisible();
   await captureScreen(page, 'home-continue');
+});
+
+test('first load', async ({ page }) => {
+  const learner = await createLearner();
+  let failRequest: () => void;
+  const failure = new Promise<void>((resolve) => (failRequest = resolve));
+  await page.route(`${API_URL}/me`, async (route) => {
+    await failure;
+    await route.fulfill({ status: 500, body: 'Internal Server Error' });
+  });
+
+  await openApp(page, { learner });
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureScreen(page, 'home-loading');
+  failRequest();
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await captureScreen(page, 'home-failed');
+});
+
+test('sections that fail to load', async ({ page }) => {
+  const learner = await createLearner();
+  for (const path of ['/words', '/lessons', '/daily-photo', '/topics']) {
+    await page.route(`${API_URL}${path}*`, (route) => route.fulfill({ status: 500 }));
+  }
+  await openApp(page, { learner });
+  await expect(getButton(page, /Retry|Try again/).first()).toBeVisible();
+  await captureScreen(page, 'home-sections-failed');
+});
+
+test('error boundary', async ({ page }) => {
+  const learner = await createLearner();
+  await page.route(`${API_URL}/lessons*`, (route) => route.fulfill({ json: { items: [null] } }));
+  await openApp(page, { learner });
+  await expect(page.getByRole('heading', { name: 'Something went wrong' })).toBeVisible();
+  await captureScreen(page, 'home-crash');
 });
 
 test('unknown link', async ({ page }) => {

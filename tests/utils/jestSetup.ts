@@ -11,6 +11,15 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+// Metro bundles this source. In the CommonJS build, Babel does not recognize its worklets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
+// Otherwise each icon loads its font and renders again outside `act`.
+jest.mock('expo-font', () => ({
+  ...jest.requireActual('expo-font'),
+  isLoaded: () => true,
+}));
 jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
 
 fc.configureGlobal({ seed: 20270110 });

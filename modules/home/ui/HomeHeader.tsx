@@ -1,26 +1,26 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactElement, useSyncExternalStore } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { spacing } from '@/constants/theme';
+import { subscribeToClock } from '@/lib/dates/subscribeToClock';
 import { useToday } from '@/lib/dates/useToday';
 import { useProfile } from '@/modules/auth/data/learner';
 import { StreakButton } from '@/modules/streak/ui/StreakButton';
 import { SpanishText } from '@/modules/vocabulary/ui/SpanishText';
 
 import { getGreeting } from '../logic/greeting';
-
-/** Below this width, the longest greeting does not fit beside the buttons in the title size. */
-const MIN_TITLE_WIDTH = 390;
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 export function HomeHeader(): ReactElement {
   const { level } = useProfile();
   const weekday = format(parseISO(useToday()), 'EEEE');
-  const isNarrow = useWindowDimensions().width < MIN_TITLE_WIDTH;
+  const greeting = useSyncExternalStore(subscribeToClock, () => getGreeting(new Date().getHours()));
+  const isNarrow = useIsNarrowScreen();
 
   return (
     <View style={styles.header}>
@@ -30,7 +30,7 @@ export function HomeHeader(): ReactElement {
         </AppText>
         <SpanishText
           role="heading"
-          text={getGreeting(new Date().getHours())}
+          text={greeting}
           variant={isNarrow ? 'heading' : 'title'}
           maxFontSizeMultiplier={1.4}
         />
@@ -39,7 +39,7 @@ export function HomeHeader(): ReactElement {
       <IconButton
         icon="settings-outline"
         label="Settings"
-        onPress={() => router.push('/settings')}
+        onPress={() => router.navigate('/settings')}
       />
     </View>
   );

@@ -8,6 +8,17 @@ import { useReminderSchedule } from '@/modules/reminders/data/useReminderSchedul
 import { usePhotoRecovery } from '@/modules/snap/data/recoveredPhoto';
 import { WordSheetHost } from '@/modules/vocabulary/ui/WordSheetHost';
 
+/** The screens that have a close button instead of a back button. */
+const TASK_ROUTES = [
+  'snap',
+  'lesson/[id]',
+  'daily-photo',
+  'practice/session',
+  'paywall',
+  'create-topic',
+  'settings/placement',
+];
+
 export function LearnerNavigator(): ReactElement | null {
   const learner = useLoadedLearner();
   if (!learner) return null;
@@ -25,7 +36,13 @@ function LearnerStack(): ReactElement {
   usePhotoRecovery();
   return (
     <>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(tabs)" />
+        {/* Not `presentation: 'modal'`, which on iOS would cover toasts and block the word sheet. */}
+        {TASK_ROUTES.map((name) => (
+          <Stack.Screen key={name} name={name} options={{ animation: 'slide_from_bottom' }} />
+        ))}
+      </Stack>
       <WordSheetHost />
     </>
   );

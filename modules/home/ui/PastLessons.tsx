@@ -17,7 +17,7 @@ export function PastLessons(): ReactElement | null {
   return (
     <View style={styles.section}>
       <SectionHeader title="Your lessons">
-        <TextButton label="All lessons" onPress={() => router.push('/lessons')} />
+        <TextButton label="All lessons" onPress={() => router.navigate('/lessons')} />
       </SectionHeader>
       <ListCard>
         {lessons.slice(0, ROW_COUNT).map((lesson) => (

@@ -1,7 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { type ReactElement, useEffect } from 'react';
 
 import { ErrorView } from '@/components/ErrorView';
 import { Screen } from '@/components/Screen';
@@ -12,6 +14,8 @@ import { useNetworkMonitor } from '@/lib/network/useNetworkMonitor';
 import { meQuery } from '@/modules/auth/data/me.queries';
 import { useSession } from '@/modules/auth/data/session';
 
+const HOME_SECTION_HEIGHTS = [60, 216, 80, 200, 160];
+
 /** Opens the routes that fit the session: signed out, onboarding or learning. */
 export function RootNavigator(): ReactElement {
   useNetworkMonitor();
@@ -20,15 +24,19 @@ export function RootNavigator(): ReactElement {
   const { data: me, error, refetch } = useQuery({ ...meQuery, enabled: isSignedIn });
   const hasProfile = Boolean(me?.profile);
 
+  useEffect(() => SplashScreen.hide(), []);
+  // The native root view shows through during screen transitions and keyboard animations.
+  useEffect(() => void setBackgroundColorAsync(background), [background]);
+
   return (
     <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>
       <StatusBar style="auto" />
       {isSignedIn && !me ? (
-        <Screen>
+        <Screen hidesOfflineBanner>
           {error ? (
             <ErrorView error={error} onRetry={refetch} />
           ) : (
-            <Skeleton heights={[56, 210, 80, 160]} />
+            <Skeleton heights={HOME_SECTION_HEIGHTS} />
           )}
         </Screen>
       ) : (

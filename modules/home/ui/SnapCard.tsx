@@ -13,7 +13,10 @@ import { formatCount } from '@/lib/text/formatCount';
 import { useMe } from '@/modules/auth/data/learner';
 import { useOpenSnap } from '@/modules/snap/ui/useOpenSnap';
 
+import { useIsNarrowScreen } from './useIsNarrowScreen';
+
 const PHOTO_SIZE = 84;
+const NARROW_PHOTO_SIZE = 68;
 
 function describeQuota(remainingLessonCount: number | null): string {
   if (remainingLessonCount === null) return 'Unlimited lessons';
@@ -25,23 +28,29 @@ export function SnapCard(): ReactElement {
   const styles = useStyles();
   const { remainingLessonCount } = useMe().quota;
   const openSnap = useOpenSnap();
+  const isNarrow = useIsNarrowScreen();
 
   return (
     <HeroCard>
       <View style={styles.row}>
         <View style={styles.text}>
           <Badge tone="hero" label={describeQuota(remainingLessonCount)} />
-          <AppText role="heading" variant="title" color="onHero" maxFontSizeMultiplier={1.4}>
+          <AppText
+            role="heading"
+            variant={isNarrow ? 'heading' : 'title'}
+            color="onHero"
+            maxFontSizeMultiplier={1.4}
+          >
             Snap & Learn
           </AppText>
-          <AppText color="onHeroMuted">
+          <AppText variant={isNarrow ? 'caption' : 'body'} color="onHeroMuted">
             {remainingLessonCount === 0
               ? 'Your next free lesson opens at midnight.'
-              : 'Anything around you can be today’s lesson.'}
+              : "Anything around you can be today's lesson."}
           </AppText>
         </View>
         <View aria-hidden style={styles.print}>
-          <Thumbnail photo={KITTEN_PHOTO} size={PHOTO_SIZE} />
+          <Thumbnail photo={KITTEN_PHOTO} size={isNarrow ? NARROW_PHOTO_SIZE : PHOTO_SIZE} />
           <View style={styles.label}>
             <AppText variant="captionBold" color="onPhotoLabel" allowFontScaling={false}>
               el gato
