@@ -35,6 +35,15 @@ test('a tap on an object opens its Word sheet', async ({ page }) => {
   ).toBeVisible();
 });
 
+test('a word opened from the list counts as discovered', async ({ page }) => {
+  const { objects } = await openDailyPhoto(page, await createLearner());
+  await pressButton(page, 'Show the objects as a list');
+
+  await page.getByText(objects[0].translation, { exact: true }).click();
+
+  await expect(page.getByText(`1 of ${objects.length} discovered`)).toBeVisible();
+});
+
 for (const viewport of [
   { width: 320, height: 568 },
   { width: 430, height: 932 },

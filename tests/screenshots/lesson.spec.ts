@@ -121,6 +121,12 @@ test('describe', async ({ page }) => {
   await captureScreen(page, 'lesson-describe-result');
 });
 
+test('describe a portrait photo', async ({ page }) => {
+  await openLessonAtStep(page, await createLearner(), 4, { fileName: 'living-room-wine-drum.jpg' });
+  await page.getByLabel('Your description').fill('Hay un tambor y dos botellas');
+  await captureScreen(page, 'lesson-describe-portrait');
+});
+
 test('conversation', { tag: '@model-switch' }, async ({ page, setModel }) => {
   await openLessonAtStep(page, await createLearner(), 5);
   await sendAnswer(page, 'Yo tiene un café en la mañana');

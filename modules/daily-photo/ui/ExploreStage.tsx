@@ -65,7 +65,11 @@ export function ExploreStage({
         </AppText>
       </StageCaption>
       {showsList ? (
-        <WordSenseList senses={objects} source={source} />
+        <WordSenseList
+          senses={objects}
+          source={source}
+          onSelect={({ lemma }) => onExplore(lemma)}
+        />
       ) : (
         <HotspotPhoto
           source={source}

@@ -29,9 +29,7 @@ export function AnswerFeedback({
       title={isCorrect ? praise : 'Not quite'}
       announcement={isCorrect ? 'Correct' : `Not quite. The answer is: ${solution}`}
       trailing={<SpeakButton text={solution} variant="plain" />}
-      actions={
-        <Button label="Continue" variant={isCorrect ? 'primary' : 'danger'} onPress={onContinue} />
-      }
+      actions={<Button label="Continue" onPress={onContinue} />}
     >
       {children}
     </FeedbackPanel>
