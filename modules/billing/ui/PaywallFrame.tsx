@@ -15,7 +15,7 @@ import { PaywallArtwork } from './PaywallArtwork';
 import { useSafeAreaHeight } from './useSafeAreaHeight';
 
 /** On a shorter safe area the artwork would push the plans out of view. */
-const MIN_HEIGHT_FOR_ARTWORK = 740;
+const MIN_HEIGHT_FOR_ARTWORK = 755;
 
 interface PaywallFrameProps {
   title: string;

@@ -8,7 +8,6 @@ import { Card } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { Notice } from '@/components/Notice';
 import { Skeleton } from '@/components/Skeleton';
-import { TextButton } from '@/components/TextButton';
 import { spacing } from '@/constants/theme';
 import { goBack } from '@/lib/navigation/goBack';
 import { useIsOnline } from '@/lib/network/connectivity';
@@ -24,6 +23,7 @@ import { formatPrice } from '../logic/planPrices';
 import { BenefitList } from './BenefitList';
 import { PaywallFrame } from './PaywallFrame';
 import { PlanPicker } from './PlanPicker';
+import { RestoreButton } from './RestoreButton';
 import { useSafeAreaHeight } from './useSafeAreaHeight';
 
 /** On a shorter safe area, plans below the benefits would be out of view. */
@@ -69,12 +69,7 @@ export function PaywallScreen(): ReactElement {
               onPress={() => void refetch()}
             />
           )}
-          <TextButton
-            label="Restore purchases"
-            color="textMuted"
-            isDisabled={checkout.isBusy}
-            onPress={() => void checkout.restore()}
-          />
+          <RestoreButton checkout={checkout} />
         </>
       }
     >

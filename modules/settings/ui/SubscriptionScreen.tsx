@@ -4,12 +4,12 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
-import { TextButton } from '@/components/TextButton';
 import { useIsPremium } from '@/modules/auth/data/learner';
 import { useCheckout } from '@/modules/billing/data/useCheckout';
 import { BenefitList } from '@/modules/billing/ui/BenefitList';
 import { openPaywall } from '@/modules/billing/ui/openPaywall';
 import { openStoreSubscriptions, STORE_NAME } from '@/modules/billing/ui/openStoreSubscriptions';
+import { RestoreButton } from '@/modules/billing/ui/RestoreButton';
 
 import { FreeAllowance } from './FreeAllowance';
 import { PlanCard } from './PlanCard';
@@ -61,12 +61,7 @@ function FreeSubscription(): ReactElement {
             icon="sparkles"
             onPress={() => openPaywall('upgrade')}
           />
-          <TextButton
-            label="Restore purchases"
-            color="textMuted"
-            isDisabled={checkout.isBusy}
-            onPress={() => void checkout.restore()}
-          />
+          <RestoreButton checkout={checkout} />
         </>
       }
     >
