@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 
 const MIN_TITLE_LENGTH = 3;
 export const MAX_TITLE_LENGTH = 40;
-export const MAX_DESCRIPTION_LENGTH = 300;
+const MAX_DESCRIPTION_LENGTH = 300;
 
 export const topicDraftSchema = z.object({ title: z.string(), description: z.string() });
 
