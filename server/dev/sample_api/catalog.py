@@ -1,7 +1,7 @@
 """A valid request for every operation in the OpenAPI file, for the fault tests and benchmarks."""
 
 from dev.sample_api.request import SampleRequest, build_upload, create_id
-from dev.sample_api.resources import LEARNER_TEXT, SampleResources
+from dev.sample_api.resources import LEARNER_TEXT, PRIVATE_WORD, SampleResources
 from ojeada.clock import get_current_time
 
 PROFILE = {
@@ -82,7 +82,7 @@ def _build_tutor_requests(resources: SampleResources, now: str) -> list[SampleRe
         SampleRequest("POST /chat", body={"id": create_id(), "text": LEARNER_TEXT, **lesson}),
         SampleRequest("GET /chat/threads"),
         SampleRequest("GET /chat/starters"),
-        SampleRequest("POST /dictionary/lookup", body={"forms": ["tazas", "ornitorrinco"]}),
+        SampleRequest("POST /dictionary/lookup", body={"forms": ["tazas", PRIVATE_WORD]}),
         SampleRequest("GET /voices"),
         SampleRequest("GET /audio", query={"text": LEARNER_TEXT, "voiceId": "lucia"}),
     ]

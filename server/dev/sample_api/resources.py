@@ -10,7 +10,9 @@ from dev.sample_api.request import SampleRequest, build_upload, create_id, wait_
 from ojeada.accounts.models import Tier
 from ojeada.context import AppContext
 
-LEARNER_TEXT = "yo tiene un ornitorrinco"
+# Occurs in no prompt or sample content, so finding it in a log proves a leak.
+PRIVATE_WORD = "ornitorrinco"
+LEARNER_TEXT = f"yo tiene un {PRIVATE_WORD}"
 
 
 @dataclass(frozen=True)

@@ -12,6 +12,7 @@ from pydantic import (
     ValidationError,
     ValidatorFunctionWrapHandler,
     WrapValidator,
+    model_validator,
 )
 
 from ojeada.text import normalize_characters
@@ -82,6 +83,12 @@ class ModelOutput(BaseModel):
     """Base of model answers: the schema forbids extra keys, and validation ignores them."""
 
     model_config = ConfigDict(json_schema_extra={"additionalProperties": False})
+
+    @model_validator(mode="before")
+    @classmethod
+    def read_omitted_keys_as_null(cls, answer: object) -> object:
+        """Strict schemas allow no defaults, yet a server that ignores them may omit nulls."""
+        return dict.fromkeys(cls.model_fields) | answer if isinstance(answer, dict) else answer
 
 
 InputT = TypeVar("InputT", bound=ModelInput)

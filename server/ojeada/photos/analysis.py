@@ -1,3 +1,4 @@
+from ojeada.dictionary.schemas import WordSense
 from ojeada.enums import PartOfSpeech
 from ojeada.llm.client import ModelClient
 from ojeada.llm.errors import ModelRefusalError
@@ -32,7 +33,7 @@ def build_photo_analysis(output: PhotoAnalysisOutput) -> PhotoAnalysis:
     )
 
 
-def format_noun(item: PhotoObject) -> str:
+def format_noun(item: WordSense) -> str:
     return f"{item.article} {item.lemma}" if item.article else item.lemma
 
 

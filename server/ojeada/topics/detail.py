@@ -6,6 +6,7 @@ from ojeada.accounts.models import User
 from ojeada.context import AppContext
 from ojeada.dictionary.tasks import TranslationSource
 from ojeada.dictionary.translation import translate_texts
+from ojeada.photos.analysis import format_noun
 from ojeada.photos.models import Photo
 from ojeada.photos.schemas import PhotoAnalysis, PhotoObject
 from ojeada.topics.models import Topic
@@ -59,6 +60,4 @@ def _list_translated_items(detail: TopicDetail) -> list[TranslatedItem]:
 
 
 def _get_spanish_text(item: TranslatedItem) -> str:
-    if isinstance(item, TopicSentence):
-        return item.text
-    return f"{item.article} {item.lemma}" if item.article else item.lemma
+    return item.text if isinstance(item, TopicSentence) else format_noun(item)

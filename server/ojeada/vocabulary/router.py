@@ -6,6 +6,7 @@ from fastapi import APIRouter, Query
 from ojeada.accounts.dependencies import CurrentUser
 from ojeada.context import DatabaseSession
 from ojeada.vocabulary import queries, service
+from ojeada.vocabulary.models import SavedWord
 from ojeada.vocabulary.schemas import (
     FinishedPractice,
     NewWord,
@@ -16,6 +17,13 @@ from ojeada.vocabulary.schemas import (
 )
 
 router = APIRouter(tags=["vocabulary"])
+
+
+async def commit_word(session: DatabaseSession, word: SavedWord) -> Word:
+    # A query after the commit would check out a second connection.
+    response = await queries.serialize_word(session, word)
+    await session.commit()
+    return response
 
 
 @router.get("/words")
@@ -35,8 +43,7 @@ async def save_word(
 ) -> Word:
     """Save a word. If it is already saved, under any id, return it unchanged."""
     word = await service.save_word(session, user, id, new_word)
-    await session.commit()
-    return await queries.serialize_word(session, word)
+    return await commit_word(session, word)
 
 
 @router.put("/words/{id}/translation")
@@ -44,8 +51,7 @@ async def update_word_translation(
     id: UUID, update: TranslationUpdate, session: DatabaseSession, user: CurrentUser
 ) -> Word:
     word = await service.update_translation(session, user, id, update.translation)
-    await session.commit()
-    return await queries.serialize_word(session, word)
+    return await commit_word(session, word)
 
 
 @router.put("/words/{id}/schedule")
@@ -54,8 +60,7 @@ async def update_word_schedule(
 ) -> Word:
     """Return the word with whichever schedule has the latest `updatedAt`."""
     word = await service.update_schedule(session, user, id, update)
-    await session.commit()
-    return await queries.serialize_word(session, word)
+    return await commit_word(session, word)
 
 
 @router.delete("/words/{id}", status_code=204)

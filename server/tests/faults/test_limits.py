@@ -5,7 +5,8 @@ from PIL import Image
 
 from dev.sample_api.request import build_upload
 from dev.sample_api.resources import LEARNER_TEXT
-from ojeada.quotas.budgets import spend_model_calls
+from ojeada.accounts.models import Tier
+from ojeada.quotas.budgets import MODEL_CALL_BUDGETS, spend_model_calls
 from tests.pipeline.api import encode_image
 
 MEGABYTE = 1024 * 1024
@@ -63,7 +64,10 @@ async def test_learner_text_is_limited_to_1000_characters(
 async def test_no_operation_calls_the_model_once_the_budget_is_spent(
     client, resources, sample_requests, session, fake_model
 ):
-    await spend_model_calls(session, resources.learner.user, 4992)
+    remaining_count = (
+        MODEL_CALL_BUDGETS[Tier.PREMIUM].attempt_limit - fake_model.call_counts.total()
+    )
+    await spend_model_calls(session, resources.learner.user, remaining_count)
     fake_model.call_counts.clear()
 
     refused_operations = {

@@ -44,6 +44,14 @@ async def test_better_version_equal_to_the_message_is_omitted(client, learner, m
     assert (await send_chat(client, learner, "Hola")).json()["message"]["betterVersion"] is None
 
 
+async def test_answer_may_omit_its_null_better_version(client, learner, model):
+    model.queue_answers(CHAT, {"reply": build_chat()["reply"]})
+
+    await send_chat(client, learner)
+
+    assert model.count_requests(CHAT) == 1
+
+
 async def test_eleventh_message_is_refused_under_concurrency(client, learner):
     responses = await asyncio.gather(*(send_chat(client, learner) for _ in range(15)))
 
