@@ -33,7 +33,8 @@ export function getPraise({ correct, total }: SessionScore): string {
   return correct / total >= 0.4 ? '¡Vas bien!' : 'Poco a poco';
 }
 
-export function summarizeResults(results: readonly WordResult[]): string {
+/** Returns the results screen's sentences. `dueCount` is the number of words still due. */
+export function summarizeResults(results: readonly WordResult[], dueCount: number): string[] {
   const correctResults = results.filter(({ outcome }) => outcome === 'correct');
   const keptCount = correctResults.filter(({ word }) => word.box === LAST_BOX).length;
   const movedCount = correctResults.length - keptCount;
@@ -42,7 +43,6 @@ export function summarizeResults(results: readonly WordResult[]): string {
     movedCount > 0 && `${formatCount(movedCount, 'word')} moved up.`,
     keptCount > 0 && `${formatCount(keptCount, 'stays', 'stay')} mastered.`,
     missedCount > 0 && `${formatCount(missedCount, 'comes', 'come')} back tomorrow.`,
-  ]
-    .filter(Boolean)
-    .join(' ');
+    dueCount > 0 && `${formatCount(dueCount, 'is', 'are')} still due.`,
+  ].filter((sentence) => sentence !== false);
 }

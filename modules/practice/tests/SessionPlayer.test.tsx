@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEventAsync, screen, userEvent } from '@testing-library/react-native';
 
 import { setDeviceConnected } from '@/lib/network/connectivity';
 import { useSyncQueue } from '@/lib/sync/syncQueue';
@@ -85,12 +85,13 @@ describe('offline', () => {
 });
 
 describe('flashcards', () => {
-  it('offers no grade until the card has turned, so that a double tap grades nothing', () => {
+  it('offers no grade until the card has turned, so that a double tap grades nothing', async () => {
     renderSession('flashcards', [taza]);
 
-    fireEvent.press(screen.getByRole('button', { name: 'Show answer' }));
+    await fireEventAsync.press(screen.getByRole('button', { name: 'Show answer' }));
 
     expect(screen.queryByRole('button', { name: 'I knew it' })).toBeNull();
+    expect(await screen.findByRole('button', { name: 'I knew it' })).toBeOnTheScreen();
   });
 });
 
@@ -171,8 +172,26 @@ describe('typing', () => {
   });
 });
 
+describe('matching', () => {
+  it('explains a mismatched word once the board is complete', async () => {
+    const meanings = { taza: 'cup', mesa: 'table', vaca: 'cow', luz: 'light', casa: 'house' };
+    const pairs = Object.entries(meanings);
+    renderSession(
+      'matching',
+      pairs.map(([lemma, meaning]) => buildWord(lemma, meaning)),
+    );
+
+    for (const [lemma, meaning] of [['taza', 'cow'], ...pairs.reverse()]) {
+      await pressButton(`la ${lemma}`);
+      await pressButton(new RegExp(`^${meaning}`));
+    }
+
+    expect(screen.getByText(/means/)).toHaveTextContent('la taza means “cup”');
+  });
+});
+
 describe('listening', () => {
-  it('keeps the word out of the play buttons’ labels', async () => {
+  it('keeps the word out of the labels of the play buttons', async () => {
     renderSession('listening', [{ ...taza, box: 4 }]);
 
     await screen.findByRole('button', { name: 'Play the word slowly' });

@@ -1,5 +1,5 @@
 import { formatScopeParams, parsePracticeParams } from '../logic/practiceParams';
-import { describeNextSession, summarizeResults } from '../logic/practiceText';
+import { describeNextSession, describeScope, summarizeResults } from '../logic/practiceText';
 
 describe('describeNextSession', () => {
   it.each([
@@ -13,6 +13,15 @@ describe('describeNextSession', () => {
   });
 });
 
+describe('describeScope', () => {
+  it.each([
+    [['first'], 'This word'],
+    [['first', 'second'], 'These words'],
+  ])('describes the word ids %j as "%s"', (wordIds, expectedText) => {
+    expect(describeScope({ filter: 'all', query: '', wordIds })).toBe(expectedText);
+  });
+});
+
 describe('summarizeResults', () => {
   it('does not count a word that was already mastered as moved up', () => {
     const results = [
@@ -23,9 +32,17 @@ describe('summarizeResults', () => {
       { outcome: 'unanswered', word: { box: 1 } },
     ];
 
-    expect(summarizeResults(results)).toBe(
-      '1 word moved up. 1 stays mastered. 2 come back tomorrow.',
-    );
+    expect(summarizeResults(results, 0)).toEqual([
+      '1 word moved up.',
+      '1 stays mastered.',
+      '2 come back tomorrow.',
+    ]);
+  });
+
+  it('ends with the number of words still due', () => {
+    const results = [{ outcome: 'correct', word: { box: 1 } }];
+
+    expect(summarizeResults(results, 6).at(-1)).toBe('6 are still due.');
   });
 });
 

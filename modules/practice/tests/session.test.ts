@@ -28,6 +28,14 @@ function createSession(mode, words) {
 }
 
 describe('word selection', () => {
+  it('leaves words that are not due out of a due-only scope', () => {
+    const dueWord = buildWord('due', 'a', { dueAt: '2026-06-01T08:00:00Z' });
+    const words = [dueWord, buildWord('later', 'b', { dueAt: '2026-06-20T00:00:00Z' })];
+    const scope = { filter: 'all', query: '', isDueOnly: true };
+
+    expect(filterScopeWords(words, scope, NOW)).toEqual([dueWord]);
+  });
+
   it('orders the most overdue word first, then the soonest due', () => {
     const words = [
       buildWord('later', 'a', { dueAt: '2026-06-20T00:00:00Z' }),

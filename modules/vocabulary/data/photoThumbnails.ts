@@ -11,7 +11,10 @@ export const MAX_PREFETCHED_PHOTO_COUNT = 25;
 /** Caches the thumbnails of the first photos of `words`, for offline practice. */
 export function usePrefetchThumbnails(words: readonly SavedWord[]): void {
   const photoIds = [...new Set(words.flatMap((word) => word.photo?.id ?? []))];
-  useQueries({ queries: photoIds.slice(0, MAX_PREFETCHED_PHOTO_COUNT).map(createThumbnailQuery) });
+  const queries = photoIds
+    .slice(0, MAX_PREFETCHED_PHOTO_COUNT)
+    .map((photoId) => ({ ...createThumbnailQuery(photoId), notifyOnChangeProps: [] }));
+  useQueries({ queries });
 }
 
 /** Returns `word`, with `photo` set to null while the photo is neither cached nor reachable. */

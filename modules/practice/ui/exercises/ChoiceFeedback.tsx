@@ -33,7 +33,7 @@ export function ChoiceFeedback({
       outcome={isCorrect ? 'correct' : 'incorrect'}
       title={title}
       announcement={`${title}. ${formatHeadword(chosenOption)} means ${chosenOption.translation}.`}
-      trailing={<SpeakButton text={formatHeadword(word)} variant="plain" />}
+      trailing={kind === 'choice' && <SpeakButton text={formatHeadword(word)} variant="plain" />}
       actions={<Button label="Continue" onPress={onContinue} />}
     >
       {(kind === 'listening' || (isCorrect && !showsExample)) && <WordMeaning word={word} />}

@@ -8,7 +8,6 @@ import {
 import type { ScrollView } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Badge } from '@/components/Badge';
 import { IconButton } from '@/components/IconButton';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Screen } from '@/components/Screen';
@@ -48,20 +47,19 @@ export function ExerciseScreen({
   }, [scrollsToEnd]);
 
   const { fraction, wordNumber, roundWordCount } = computeProgress(session);
-  const counterText = `${wordNumber} / ${roundWordCount}`;
-  const counter = isRetryRound(session) ? (
-    <Badge label={`Again ${counterText}`} tone="warning" />
-  ) : (
-    <AppText variant="captionBold" color="textMuted">
-      {counterText}
-    </AppText>
-  );
+  const isRetry = isRetryRound(session);
   const trailing = (
     <>
-      {counter}
+      <AppText
+        variant="captionBold"
+        color={isRetry ? 'warning' : 'textMuted'}
+        maxFontSizeMultiplier={1.3}
+      >
+        {`${isRetry ? 'Again ' : ''}${wordNumber} / ${roundWordCount}`}
+      </AppText>
       {session.mode !== 'listening' && (
         <IconButton
-          icon={autoplay.isEnabled ? 'volume-medium' : 'volume-mute'}
+          icon={autoplay.isEnabled ? 'volume-medium-outline' : 'volume-mute-outline'}
           label={autoplay.isEnabled ? 'Mute answers' : 'Read answers aloud'}
           onPress={autoplay.toggle}
         />

@@ -27,6 +27,7 @@ export function TypingView({ exercise, controller, savedWords }: TypingViewProps
   const [attempts, setAttempts] = useState<Attempt[]>([]);
   const lastAttempt = attempts.at(-1);
   const isAnswered = lastAttempt !== undefined && isFinalVerdict(lastAttempt.verdict);
+  const isRetrying = lastAttempt !== undefined && !isAnswered;
   // Submitting an unchanged answer would use up the retry.
   const canCheck = draft.trim() !== '' && draft !== lastAttempt?.typedAnswer;
 
@@ -83,7 +84,7 @@ export function TypingView({ exercise, controller, savedWords }: TypingViewProps
   );
 
   return (
-    <ExerciseScreen controller={controller} footer={footer} scrollsToEnd={attempts.length > 0}>
+    <ExerciseScreen controller={controller} footer={footer} scrollsToEnd={isRetrying}>
       <TypingPrompt
         key={controller.session.exerciseIndex}
         exercise={exercise}

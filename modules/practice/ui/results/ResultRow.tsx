@@ -21,8 +21,9 @@ const MAX_ROW_TITLE_LENGTH = 16;
 type Movement = { icon: IconName; color: ColorName; description: string };
 
 function describeMovement({ word, outcome, schedule }: WordResult): Movement {
-  if (outcome === 'unanswered')
+  if (outcome === 'unanswered') {
     return { icon: 'remove', color: 'textMuted', description: 'skipped' };
+  }
   if (outcome === 'missed') {
     const icon = schedule.box < word.box ? 'arrow-down' : 'refresh';
     return { icon, color: 'danger', description: `missed, now in box ${schedule.box}` };

@@ -60,16 +60,20 @@ export function ResultsView({ controller, dueCount, onKeepGoing }: ResultsViewPr
     <Screen footer={footer}>
       <View style={styles.summary}>
         <ScoreRing fraction={correct / total} label={`${correct}/${total}`} />
-        <View>
+        <View style={styles.summaryText}>
           <SpanishText
             role="heading"
             text={getPraise({ correct, total })}
             variant="title"
             isCentered
           />
-          <AppText color="textMuted" isCentered>
-            {summarizeResults(results)}
-          </AppText>
+          <View accessible style={styles.sentences}>
+            {summarizeResults(results, dueCount).map((sentence) => (
+              <AppText key={sentence} color="textMuted" isCentered>
+                {sentence}
+              </AppText>
+            ))}
+          </View>
         </View>
       </View>
       <StreakCard />
@@ -84,6 +88,13 @@ export function ResultsView({ controller, dueCount, onKeepGoing }: ResultsViewPr
 
 const styles = StyleSheet.create({
   summary: { alignItems: 'center', gap: spacing.md, paddingTop: spacing.xl },
+  summaryText: { alignSelf: 'stretch' },
+  sentences: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.xs,
+  },
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   button: { flexGrow: 1 },
 });
