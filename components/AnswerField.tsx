@@ -39,14 +39,14 @@ export function AnswerField({
   const styles = useStyles();
   const inputRef = useRef<TextInput>(null);
   useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
-  // Counted from the end of the text, so that it stays valid after an insertion.
-  const selectionFromEnd = useRef({ start: 0, end: 0 });
+  const selection = useRef({ start: Infinity, end: Infinity });
 
   function insertLetter(letter: string): void {
-    const { start, end } = selectionFromEnd.current;
+    const { start, end } = selection.current;
     playSelectionHaptic();
-    onChangeText(value.slice(0, value.length - start) + letter + value.slice(value.length - end));
-    selectionFromEnd.current = { start: end, end };
+    const textBeforeCaret = value.slice(0, start) + letter;
+    onChangeText(textBeforeCaret + value.slice(end));
+    selection.current = { start: textBeforeCaret.length, end: textBeforeCaret.length };
     inputRef.current?.focus();
   }
 
@@ -62,11 +62,8 @@ export function AnswerField({
         onChangeText={(text) => {
           if (!isLocked) onChangeText(text);
         }}
-        onSelectionChange={({ nativeEvent: { selection } }) => {
-          selectionFromEnd.current = {
-            start: Math.max(value.length - selection.start, 0),
-            end: Math.max(value.length - selection.end, 0),
-          };
+        onSelectionChange={({ nativeEvent }) => {
+          selection.current = nativeEvent.selection;
         }}
         onSubmitEditing={onSubmit}
         submitBehavior="submit"

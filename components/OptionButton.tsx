@@ -43,7 +43,7 @@ interface OptionButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** `children` replaces the text of `label`, which screen readers still read. */
+/** With `children`, such as tappable words, it shows them for `label` and is not pressable itself. */
 export function OptionButton({
   label,
   onPress,
@@ -58,22 +58,14 @@ export function OptionButton({
 }: PropsWithChildren<OptionButtonProps>): ReactElement {
   const colors = useColors();
   const { background, border, text, icon } = APPEARANCES[state];
-  const isGraded = state === 'correct' || state === 'incorrect';
-  const ungradedLabel = children ? label : undefined;
-  return (
-    <Touchable
-      role={role}
-      aria-checked={role === 'button' ? undefined : state === 'selected'}
-      aria-label={isGraded ? `${label}, ${state}` : ungradedLabel}
-      accessibilityLanguage={isSpanish ? 'es' : undefined}
-      disabled={isDisabled}
-      onPress={onPress}
-      style={[
-        styles.option,
-        { backgroundColor: colors[background], borderColor: colors[border] },
-        style,
-      ]}
-    >
+  const gradedLabel = state === 'correct' || state === 'incorrect' ? `${label}, ${state}` : undefined;
+  const optionStyle = [
+    styles.option,
+    { backgroundColor: colors[background], borderColor: colors[border] },
+    style,
+  ];
+  const content = (
+    <>
       {leading}
       <View style={styles.text}>
         <AppText variant="row" color={text}>
@@ -85,7 +77,34 @@ export function OptionButton({
           </AppText>
         )}
       </View>
-      {icon && <Icon name={icon} color={text} />}
+    </>
+  );
+  const stateIcon = icon && <Icon name={icon} color={text} />;
+
+  if (children) {
+    return (
+      <View style={optionStyle}>
+        {content}
+        {stateIcon && (
+          <View accessible role="img" aria-label={gradedLabel ?? state}>
+            {stateIcon}
+          </View>
+        )}
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      role={role}
+      aria-checked={role === 'button' ? undefined : state === 'selected'}
+      aria-label={gradedLabel}
+      accessibilityLanguage={isSpanish ? 'es' : undefined}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={optionStyle}
+    >
+      {content}
+      {stateIcon}
     </Touchable>
   );
 }

@@ -1,5 +1,5 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { type ReactElement, type ReactNode, type Ref, useEffect, useState } from 'react';
+import { AccessibilityInfo, TextInput, type TextInputProps, View } from 'react-native';
 
 import { fonts, radii, sizes, spacing, typography } from '@/constants/theme';
 
@@ -34,6 +34,11 @@ export function TextField({
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const note = error ?? hint;
+
+  // The `alert` role alone is not announced on a phone.
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
 
   return (
     <View style={styles.field}>

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import fc from 'fast-check';
+import { configureGlobal } from 'fast-check';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -22,6 +22,6 @@ jest.mock('expo-font', () => ({
 }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
 
-fc.configureGlobal({ seed: 20270110 });
+configureGlobal({ seed: 20270110 });
 
 beforeEach(() => AsyncStorage.clear());

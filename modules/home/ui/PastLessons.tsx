@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ListCard } from '@/components/ListCard';
+import { ErrorNotice } from '@/components/Notice';
 import { SectionHeader } from '@/components/SectionHeader';
 import { TextButton } from '@/components/TextButton';
 import { spacing } from '@/constants/theme';
@@ -12,8 +13,16 @@ import { LessonRow } from '@/modules/lesson/ui/LessonRow';
 const ROW_COUNT = 3;
 
 export function PastLessons(): ReactElement | null {
-  const { lessons = [] } = useLessons();
-  if (lessons.length === 0) return null;
+  const { lessons, error, refetch } = useLessons();
+  if (!lessons && error) {
+    return (
+      <View style={styles.section}>
+        <SectionHeader title="Your lessons" />
+        <ErrorNotice error={error} onRetry={refetch} />
+      </View>
+    );
+  }
+  if (!lessons?.length) return null;
   return (
     <View style={styles.section}>
       <SectionHeader title="Your lessons">

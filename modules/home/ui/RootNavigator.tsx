@@ -10,6 +10,7 @@ import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
 import { useColors } from '@/components/themedStyles';
 import { ToastHost } from '@/components/ToastHost';
+import { spacing } from '@/constants/theme';
 import { useNetworkMonitor } from '@/lib/network/useNetworkMonitor';
 import { meQuery } from '@/modules/auth/data/me.queries';
 import { useSession } from '@/modules/auth/data/session';
@@ -32,7 +33,7 @@ export function RootNavigator(): ReactElement {
     <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>
       <StatusBar style="auto" />
       {isSignedIn && !me ? (
-        <Screen hidesOfflineBanner>
+        <Screen hidesOfflineBanner contentStyle={{ paddingTop: spacing.md }}>
           {error ? (
             <ErrorView error={error} onRetry={refetch} />
           ) : (
