@@ -58,7 +58,8 @@ export function OptionButton({
 }: PropsWithChildren<OptionButtonProps>): ReactElement {
   const colors = useColors();
   const { background, border, text, icon } = APPEARANCES[state];
-  const gradedLabel = state === 'correct' || state === 'incorrect' ? `${label}, ${state}` : undefined;
+  const gradedLabel =
+    state === 'correct' || state === 'incorrect' ? `${label}, ${state}` : undefined;
   const optionStyle = [
     styles.option,
     { backgroundColor: colors[background], borderColor: colors[border] },

@@ -17,11 +17,7 @@ export function Thumbnail({ photo, size }: ThumbnailProps): ReactElement {
   return (
     <View aria-hidden style={[styles.frame, { width: size, height: size }]}>
       <Icon name="image-outline" size={size / 2.5} color="textMuted" />
-      <PhotoImage
-        photo={photo}
-        isThumbnail
-        style={StyleSheet.absoluteFill}
-      />
+      <PhotoImage photo={photo} isThumbnail style={StyleSheet.absoluteFill} />
     </View>
   );
 }

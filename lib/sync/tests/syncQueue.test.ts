@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { ApiError, NetworkError } from '@/lib/api/errors';
 import { closeAccountStorage, openAccountStorage } from '@/lib/storage/accountStorage';

@@ -5,6 +5,7 @@ import * as SplashScreen from 'expo-splash-screen';
 
 import { buildApiResponses } from '@/tests/factories/apiResponses';
 import { buildMe } from '@/tests/factories/me';
+import { findStringsOutsideText } from '@/tests/utils/findStringsOutsideText';
 import { renderApp } from '@/tests/utils/renderApp';
 
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
@@ -61,6 +62,7 @@ const consoleErrorSpy = jest.spyOn(console, 'error');
 
 async function expectScreenWithText(text: string) {
   expect(await screen.findAllByText(text, { exact: false })).not.toHaveLength(0);
+  expect(findStringsOutsideText(screen.toJSON())).toEqual([]);
   expect(consoleErrorSpy).not.toHaveBeenCalled();
 }
 
