@@ -1,5 +1,7 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+
+import { darkColors, lightColors } from '@/constants/theme';
 
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 const DEFAULT_VIEWPORT = { width: 390, height: 844 };
@@ -13,14 +15,38 @@ export async function captureScreen(page: Page, name: string) {
   for (const viewport of [SMALL_VIEWPORT, DEFAULT_VIEWPORT]) {
     await page.setViewportSize(viewport);
     for (const colorScheme of ['dark', 'light'] as const) {
-      await page.emulateMedia({ colorScheme });
-      await waitUntilPainted(page);
+      await setColorScheme(page, colorScheme);
       await page.screenshot({ path: `screenshots/${viewport.width}-${colorScheme}/${name}.png` });
       if (viewport === DEFAULT_VIEWPORT) {
         expect.soft(await findSeriousViolations(page), `axe: ${name}, ${colorScheme}`).toEqual([]);
       }
     }
   }
+}
+
+/** Chromium drops the change event if a render reads the scheme first, so the switch is retried. */
+async function setColorScheme(page: Page, colorScheme: 'dark' | 'light') {
+  const otherScheme = colorScheme === 'dark' ? 'light' : 'dark';
+  const otherBackground = (otherScheme === 'dark' ? darkColors : lightColors).background;
+  await page.emulateMedia({ colorScheme });
+  await waitUntilPainted(page);
+  while (await hasBackground(page, otherBackground)) {
+    await page.emulateMedia({ colorScheme: otherScheme });
+    await waitUntilPainted(page);
+    await page.emulateMedia({ colorScheme });
+    await waitUntilPainted(page);
+  }
+}
+
+function hasBackground(page: Page, hexColor: string) {
+  const channels = hexColor.match(/\w\w/g).map((channel) => parseInt(channel, 16));
+  return page.evaluate(
+    (color) =>
+      [...document.querySelectorAll('#root div')].some(
+        (element) => getComputedStyle(element).backgroundColor === color,
+      ),
+    `rgb(${channels.join(', ')})`,
+  );
 }
 
 async function waitUntilPainted(page: Page) {
