@@ -67,6 +67,23 @@ test('gap fill starts with typing at B1, and a typed answer passes', async ({ pa
   await expect(page.getByRole('heading', { name: '¡Muy bien!' })).toBeVisible();
 });
 
+test('the words of a reading option become tappable once the question is answered', async ({
+  page,
+}) => {
+  const { content } = await openLessonAtStep(page, await createLearner({ level: 'B1' }), 2);
+  const [{ options, answer }] = content.reading.questions;
+  const word = options
+    .find((option) => option !== answer)
+    .split(' ')
+    .at(-1);
+  await pressButton(page, 'Answer 3 questions');
+  await pressButton(page, answer);
+
+  await page.getByTestId('reading-options').getByRole('link', { name: word }).first().click();
+
+  await expect(page.getByRole('dialog', { name: `Word: ${word}` })).toBeVisible();
+});
+
 test('tiles can be dragged onto the line, reordered and dragged back', async ({ page }) => {
   const { content } = await openLessonAtStep(page, await createLearner({ level: 'A1' }), 3);
   const [firstWord, secondWord] = content.sentences[0].acceptedOrders[0];

@@ -21,7 +21,11 @@ export function TutorMessage({ text, translation, source }: TutorMessageProps): 
   return (
     <View style={[useBubbleStyles().tutor, styles.bubble]}>
       <SpanishText text={text} source={source} variant="reading" />
-      {showsTranslation && <AppText color="textMuted">{translation}</AppText>}
+      {showsTranslation && (
+        <AppText color="textMuted" style={styles.translation}>
+          {translation}
+        </AppText>
+      )}
       <View style={styles.actions}>
         <SpeakButton text={text} variant="plain" size="small" />
         {translation !== null && (
@@ -39,5 +43,6 @@ export function TutorMessage({ text, translation, source }: TutorMessageProps): 
 
 const styles = StyleSheet.create({
   bubble: { paddingBottom: 0 },
+  translation: { marginTop: spacing.xs },
   actions: { flexDirection: 'row', marginLeft: -spacing.md, marginTop: -spacing.xs },
 });

@@ -88,7 +88,7 @@ export function ReadingStep(props: StepProps & { item: ReadingQuestion }): React
         photo={lesson.photo}
       />
       <SpanishText text={item.question} source={source} variant="exercise" />
-      <View style={styles.group}>
+      <View testID="reading-options" style={styles.group}>
         {item.options.map((option) => (
           <OptionButton
             key={option}
@@ -97,7 +97,11 @@ export function ReadingStep(props: StepProps & { item: ReadingQuestion }): React
             state={getOptionState(option)}
             isDisabled={answer !== undefined}
             onPress={() => submitAnswer(option)}
-          />
+          >
+            {answer === undefined ? undefined : (
+              <SpanishText isInline text={option} source={source} sentence="" />
+            )}
+          </OptionButton>
         ))}
       </View>
       <ReadingCard reading={reading} source={source} />

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { createThemedStyles } from '@/components/themedStyles';
@@ -8,6 +8,8 @@ import { radii, sizes, spacing } from '@/constants/theme';
 
 import { TileFace, type TileState } from './TileFace';
 
+/** The most letters that fit one of two columns on a 320-point screen, at the default text size. */
+const MAX_COLUMN_LETTER_COUNT = 11;
 const GRADE_ICONS = {
   correct: { name: 'checkmark-circle', color: 'primary' },
   incorrect: { name: 'close-circle', color: 'danger' },
@@ -28,6 +30,10 @@ export function WordBank({
   onPress,
 }: WordBankProps): ReactElement {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const fitsTwoColumns = options.every(
+    ({ length }) => length * fontScale <= MAX_COLUMN_LETTER_COUNT,
+  );
 
   function getState(option: string): TileState {
     if (option === correctOption) return 'correct';
@@ -46,7 +52,7 @@ export function WordBank({
         aria-checked={option === selectedOption}
         accessibilityLanguage="es"
         onPress={() => onPress(option)}
-        style={styles.option}
+        style={fitsTwoColumns ? styles.halfRow : styles.fullRow}
       >
         <TileFace word={option} state={state} style={styles.face} />
         {isGraded && (
@@ -67,7 +73,8 @@ export function WordBank({
 
 const useStyles = createThemedStyles((colors) => ({
   bank: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  option: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
+  halfRow: { flexGrow: 1, flexBasis: '40%' },
+  fullRow: { width: '100%' },
   face: { minHeight: sizes.button },
   // On the corner, so that grading does not change the width that the word has.
   gradeIcon: {
