@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { setDeviceConnected } from '@/lib/network/connectivity';
 import { useSyncQueue } from '@/lib/sync/syncQueue';
@@ -17,7 +18,10 @@ beforeEach(() => {
   setDeviceConnected(false);
 });
 
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+});
 
 function renderPlayer(overrides = {}) {
   return renderWithProviders(
@@ -52,6 +56,15 @@ it('fails a typed answer that is one letter off', () => {
   expect(screen.getByText('Not quite')).toBeOnTheScreen();
 });
 
+it('keeps the word bank switch within reach while the keyboard is open', () => {
+  jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
+  renderPlayer();
+
+  pressButton('Use the word bank');
+
+  expect(screen.getByRole('radio', { name: 'son' })).toBeOnTheScreen();
+});
+
 it('queues the step result with the last answer', async () => {
   renderPlayer();
 
@@ -75,8 +88,7 @@ it('reopens a checked item on its feedback, so that the answer cannot be changed
   expect(screen.getByText('Not quite')).toBeOnTheScreen();
 });
 
-// Unlike the browser, React Native throws on a string outside Text.
-it.each([1, 2, 3, 4, 5])('renders step %i with native components', async (step) => {
+it.each([1, 2, 3, 4, 5])('opens at step %i when the earlier steps have results', async (step) => {
   const stepResults = [1, 2, 3, 4].slice(0, step - 1).map((step) => ({ step }));
 
   renderPlayer({ stepResults });
