@@ -28,14 +28,14 @@ export function createDailyGame(dailyPhoto: DailyPhotoDetail): DailyProgress['ga
   return createGame(listLemmas(dailyPhoto), Math.random);
 }
 
-function belongsTo(progress: DailyProgress, dailyPhoto: DailyPhotoDetail): boolean {
+function matchesPhoto(progress: DailyProgress, dailyPhoto: DailyPhotoDetail): boolean {
   return progress.dailyId === dailyPhoto.id && matchesLemmas(progress.game, listLemmas(dailyPhoto));
 }
 
 /** Returns the stage at which the learner left `dailyPhoto`, or null if it is not started. */
 export function readDailyStage(dailyPhoto: DailyPhotoDetail): DailyStage | null {
   const { data: progress } = progressSchema.safeParse(readStoredValue(STORAGE_NAME));
-  return progress && belongsTo(progress, dailyPhoto) ? progress.stage : null;
+  return progress && matchesPhoto(progress, dailyPhoto) ? progress.stage : null;
 }
 
 /** Key the component by the photo's id and objects. */
@@ -49,6 +49,6 @@ export function useDailyProgress(
     game: createDailyGame(dailyPhoto),
   }));
   const [storedProgress, storeProgress] = useStoredState(STORAGE_NAME, progressSchema, newProgress);
-  const progress = belongsTo(storedProgress, dailyPhoto) ? storedProgress : newProgress;
+  const progress = matchesPhoto(storedProgress, dailyPhoto) ? storedProgress : newProgress;
   return [progress, (changes) => storeProgress({ ...progress, ...changes })];
 }

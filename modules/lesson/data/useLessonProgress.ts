@@ -22,7 +22,7 @@ export interface ProgressControls {
   updateDraft: (draft: Partial<Pick<Progress, 'gapDraft' | 'tileOrder'>>) => void;
   /** Records the current item's answer. The last answer of a step queues the step's result. */
   submitAnswer: (answer: string) => void;
-  advance: () => void;
+  advanceItem: () => void;
 }
 
 /** The position in a lesson. Every change is stored, so that it resumes after an app kill. */
@@ -55,6 +55,6 @@ export function useLessonProgress(lesson: LessonDetail, content: LessonContent):
     progress,
     updateDraft: (draft) => storeProgress({ ...progress, ...draft }),
     submitAnswer,
-    advance: () => storeProgress(advanceProgress(progress, content)),
+    advanceItem: () => storeProgress(advanceProgress(progress, content)),
   };
 }

@@ -84,7 +84,7 @@ export function LessonPlayer({ lesson, content }: LessonPlayerProps): ReactEleme
           prompt={content.describe}
           correction={lesson.correction}
           onCorrected={(correction) => cacheCorrection(lesson.id, correction)}
-          onContinue={controls.advance}
+          onContinue={controls.advanceItem}
         />
       );
     default:

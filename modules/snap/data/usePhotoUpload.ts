@@ -16,8 +16,8 @@ interface PhotoUpload {
   refusal: string | null;
   /** A failure that a retry with the same photo may overcome. */
   error: Error | null;
-  start: (onUploaded: (photo: UploadedPhoto) => void) => void;
-  cancel: () => void;
+  startUpload: (onUploaded: (photo: UploadedPhoto) => void) => void;
+  cancelUpload: () => void;
 }
 
 export function usePhotoUpload(photo: PickedPhoto): PhotoUpload {
@@ -25,7 +25,7 @@ export function usePhotoUpload(photo: PickedPhoto): PhotoUpload {
   const abortController = useRef<AbortController>(null);
   useEffect(() => () => abortController.current?.abort(), []);
 
-  // Compression runs while the learner looks at the preview; nothing is sent before `start`.
+  // Compression runs while the learner looks at the preview; nothing is sent before `startUpload`.
   const [partPromise] = useState(() => photoPicker.createUploadPart(photo).catch(() => null));
 
   const upload = useMutation({
@@ -37,7 +37,7 @@ export function usePhotoUpload(photo: PickedPhoto): PhotoUpload {
     },
   });
 
-  function start(onUploaded: (photo: UploadedPhoto) => void): void {
+  function startUpload(onUploaded: (photo: UploadedPhoto) => void): void {
     abortController.current = new AbortController();
     upload.mutate(abortController.current.signal, {
       onSuccess: onUploaded,
@@ -50,7 +50,7 @@ export function usePhotoUpload(photo: PickedPhoto): PhotoUpload {
     });
   }
 
-  function cancel(): void {
+  function cancelUpload(): void {
     upload.reset();
     abortController.current?.abort();
   }
@@ -60,7 +60,7 @@ export function usePhotoUpload(photo: PickedPhoto): PhotoUpload {
     isUploading: upload.isPending || upload.isSuccess,
     refusal,
     error: refusal === null ? upload.error : null,
-    start,
-    cancel,
+    startUpload,
+    cancelUpload,
   };
 }

@@ -32,7 +32,7 @@ export function PhotoPreview({
   onDiscard,
   onUploaded,
 }: PhotoPreviewProps): ReactElement {
-  const { isUploading, refusal, error, start, cancel } = usePhotoUpload(photo);
+  const { isUploading, refusal, error, startUpload, cancelUpload } = usePhotoUpload(photo);
   const isPremium = useIsPremium();
 
   function renderFooter(): ReactElement {
@@ -53,7 +53,7 @@ export function PhotoPreview({
       return (
         <Footer>
           <Button label="Looking at your photo…" isLoading />
-          <Button label="Cancel" variant="secondary" onPress={cancel} />
+          <Button label="Cancel" variant="secondary" onPress={cancelUpload} />
         </Footer>
       );
     }
@@ -63,7 +63,7 @@ export function PhotoPreview({
         <Button
           label={error ? 'Try again' : 'Use this photo'}
           icon={error ? 'refresh' : 'sparkles'}
-          onPress={() => start(onUploaded)}
+          onPress={() => startUpload(onUploaded)}
         />
         <Button label={retakeLabel} variant="secondary" onPress={onRetake} />
       </Footer>

@@ -23,8 +23,8 @@ export interface Dictation {
   /** False if the microphone is denied or the device has no recognizer. */
   isAvailable: boolean;
   isRecording: boolean;
-  start: () => void;
-  stop: () => void;
+  startRecording: () => void;
+  stopRecording: () => void;
 }
 
 /** Appends dictated Spanish to `text`. A recording stops after `MAX_RECORDING_SECONDS`. */
@@ -52,7 +52,7 @@ export function useDictation(text: string, onChangeText: (text: string) => void)
 
   // A tab, or a screen under another one, stays mounted and would keep the microphone open.
   const isFocused = useIsFocused();
-  const stopOnLeave = useEffectEvent(stop);
+  const stopOnLeave = useEffectEvent(stopRecording);
   useEffect(() => () => stopOnLeave(), [isFocused]);
 
   // The system dialog interrupts the hold gesture, so recording needs a second press.
@@ -66,7 +66,7 @@ export function useDictation(text: string, onChangeText: (text: string) => void)
     });
   }
 
-  function start(): void {
+  function startRecording(): void {
     if (isRecording) return;
     if (status !== 'granted') return void requestPermission();
     stopPlayback();
@@ -81,14 +81,14 @@ export function useDictation(text: string, onChangeText: (text: string) => void)
     });
   }
 
-  function stop(): void {
+  function stopRecording(): void {
     if (isRecording) speechRecognition.stop();
   }
 
   return {
     isAvailable: status === 'granted' || status === 'undetermined',
     isRecording,
-    start,
-    stop,
+    startRecording,
+    stopRecording,
   };
 }

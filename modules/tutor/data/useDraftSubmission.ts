@@ -17,7 +17,7 @@ interface DraftSubmissionOptions {
 export interface DraftSubmission {
   text: string;
   setText: (text: string) => void;
-  submit: () => void;
+  submitDraft: () => void;
   isSending: boolean;
   /** Why sending the current text failed. An edit resets it. */
   error: Error | null;
@@ -56,7 +56,7 @@ export function useDraftSubmission({
   return {
     text: draft.text,
     setText: (text) => writeDraft(draftName, text),
-    submit: () => mutate(draft),
+    submitDraft: () => mutate(draft),
     isSending: request?.status === 'pending',
     error: request?.error ?? null,
   };

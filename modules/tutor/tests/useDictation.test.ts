@@ -38,7 +38,7 @@ async function renderDictation({ status = 'granted', text = '' } = {}) {
 
 async function startRecording(options) {
   const dictation = await renderDictation(options);
-  act(() => dictation.result.current.start());
+  act(() => dictation.result.current.startRecording());
   const [locale, listener] = dictation.speechRecognition.start.mock.lastCall;
   return { ...dictation, locale, listener };
 }
@@ -71,7 +71,7 @@ it('gives a second recording its own 60 seconds', async () => {
   act(() => jest.advanceTimersByTime(50_000));
   act(() => listener.onEnd('finished'));
 
-  act(() => result.current.start());
+  act(() => result.current.startRecording());
   act(() => jest.advanceTimersByTime(50_000));
 
   expect(speechRecognition.stop).not.toHaveBeenCalled();
@@ -107,7 +107,7 @@ it('becomes unavailable when the permission request is refused', async () => {
   speechRecognition.requestPermission.mockResolvedValue(false);
   speechRecognition.getStatus.mockResolvedValue('unavailable');
 
-  act(() => result.current.start());
+  act(() => result.current.startRecording());
 
   await waitFor(() => expect(result.current.isAvailable).toBe(false));
   expect(speechRecognition.start).not.toHaveBeenCalled();

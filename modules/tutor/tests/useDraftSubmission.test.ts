@@ -30,7 +30,7 @@ function renderSubmission() {
 async function submitText(text) {
   const hook = renderSubmission();
   act(() => hook.result.current.setText(text));
-  await act(async () => hook.result.current.submit());
+  await act(async () => hook.result.current.submitDraft());
   await waitFor(() => expect(hook.result.current.isSending).toBe(true));
   return hook;
 }
@@ -78,7 +78,7 @@ it('retries with the same id', async () => {
   const { result } = await submitText('Hola');
   await failRequest(result);
 
-  await act(async () => result.current.submit());
+  await act(async () => result.current.submitDraft());
 
   const [[firstDraft], [secondDraft]] = sendDraft.mock.calls;
   expect(secondDraft).toEqual(firstDraft);

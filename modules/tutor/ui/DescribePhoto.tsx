@@ -72,7 +72,7 @@ function DescriptionForm({
   prompt,
   onCorrected,
 }: DescribePhotoProps): ReactElement {
-  const { text, setText, submit, isSending, error } = useDescriptionSubmission(
+  const { text, setText, submitDraft, isSending, error } = useDescriptionSubmission(
     draftName,
     target,
     showCorrection,
@@ -88,9 +88,9 @@ function DescriptionForm({
     onCorrected(correction);
   }
 
-  function submitDraft(): void {
+  function checkDescription(): void {
     Keyboard.dismiss();
-    submit();
+    submitDraft();
   }
 
   return (
@@ -117,7 +117,7 @@ function DescriptionForm({
             label={isSending ? 'Checking…' : error ? 'Try again' : 'Check'}
             isLoading={isSending}
             isDisabled={text.trim() === '' || dictation.isRecording}
-            onPress={submitDraft}
+            onPress={checkDescription}
           />
         </Footer>
       }

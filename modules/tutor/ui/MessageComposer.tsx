@@ -18,7 +18,7 @@ interface MessageComposerProps {
 
 /** A `Screen` footer for typing or dictating a message. The caller shows a message in flight. */
 export function MessageComposer({
-  submission: { text, setText, submit, isSending, error },
+  submission: { text, setText, submitDraft, isSending, error },
   placeholder,
   starters = [],
   isTab,
@@ -29,7 +29,7 @@ export function MessageComposer({
   return (
     <Footer isTab={isTab}>
       {/* The Paywall explains a 402. */}
-      {error && !hasStatus(error, 402) && <ErrorNotice error={error} onRetry={submit} />}
+      {error && !hasStatus(error, 402) && <ErrorNotice error={error} onRetry={submitDraft} />}
       <DictationField
         label="Your message"
         placeholder={placeholder}
@@ -40,7 +40,9 @@ export function MessageComposer({
         isLocked={isSending}
         minLineCount={1}
         trailing={
-          canSend && <IconButton icon="arrow-up" label="Send" variant="primary" onPress={submit} />
+          canSend && (
+            <IconButton icon="arrow-up" label="Send" variant="primary" onPress={submitDraft} />
+          )
         }
       />
     </Footer>

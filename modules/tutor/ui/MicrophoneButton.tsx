@@ -32,7 +32,7 @@ export function MicrophoneButton({
   isPrimary,
   isDisabled,
 }: MicrophoneButtonProps): ReactElement {
-  const { isRecording, start, stop } = dictation;
+  const { isRecording, startRecording, stopRecording } = dictation;
   const idlePalette = isPrimary ? PALETTES.primary : PALETTES.secondary;
   const palette = isRecording ? PALETTES.recording : idlePalette;
   const backgroundColor = useColors()[palette.background];
@@ -44,13 +44,13 @@ export function MicrophoneButton({
       disabled={isDisabled}
       delayLongPress={HOLD_DELAY_MS}
       pressRetentionOffset={HOLD_RETENTION_DISTANCE}
-      onPress={isRecording ? stop : start}
+      onPress={isRecording ? stopRecording : startRecording}
       onLongPress={() => {
         isHeld.current = true;
-        start();
+        startRecording();
       }}
       onPressOut={() => {
-        if (isHeld.current) stop();
+        if (isHeld.current) stopRecording();
         isHeld.current = false;
       }}
       style={[styles.button, { backgroundColor }, isDisabled && styles.disabled]}

@@ -20,8 +20,10 @@ export function ConversationStep(props: StepProps & { onFinish: () => void }): R
   const { turns } = lesson;
   const submission = useTurnSubmission(lesson);
   const isKeyboardOpen = useIsKeyboardOpen();
-  const isOver = turns.length >= content.turnCount;
-  const title = isOver ? 'All answered' : `Question ${turns.length + 1} of ${content.turnCount}`;
+  const isComplete = turns.length >= content.turnCount;
+  const title = isComplete
+    ? 'All answered'
+    : `Question ${turns.length + 1} of ${content.turnCount}`;
   const lastUtterance = turns.at(-1)?.reply ?? content.opener;
 
   useEffect(
@@ -29,7 +31,7 @@ export function ConversationStep(props: StepProps & { onFinish: () => void }): R
     [lastUtterance.text],
   );
 
-  const footer = isOver ? (
+  const footer = isComplete ? (
     <Footer>
       <Button label="Finish lesson" onPress={onFinish} />
     </Footer>

@@ -35,8 +35,8 @@ const MODE_SWITCHES = {
 } as const;
 
 export function GapFillStep(props: StepProps & { item: GapItem }): ReactElement {
-  const { lesson, content, source, header, item, progress, updateDraft, submitAnswer, advance } =
-    props;
+  const { lesson, content, source, header, item } = props;
+  const { progress, updateDraft, submitAnswer, advanceItem } = props;
   const { step, itemIndex, answers, gapDraft: draft } = progress;
   const [mode, setMode] = useStoredState(
     getLessonStorageName(lesson.id, 'gapMode'),
@@ -82,7 +82,7 @@ export function GapFillStep(props: StepProps & { item: GapItem }): ReactElement 
       isCorrect={isCorrect}
       itemIndex={itemIndex}
       solution={sentence}
-      onContinue={advance}
+      onContinue={advanceItem}
     >
       {result.grade !== 'correct' && <AppText variant="row">{explainGapResult(result)}</AppText>}
       <AppText>{item.translation}</AppText>
@@ -133,7 +133,7 @@ export function GapFillStep(props: StepProps & { item: GapItem }): ReactElement 
           placeholder="Type the missing word"
           isLocked={isChecked}
           onChangeText={(gapDraft) => updateDraft({ gapDraft })}
-          onSubmit={isChecked ? advance : checkAnswer}
+          onSubmit={isChecked ? advanceItem : checkAnswer}
         />
       )}
       {!isChecked && !isKeyboardOpen && (

@@ -22,7 +22,7 @@ const PHOTO_HEIGHT = 150;
 
 /** Shows the text alone first, then each question with the text below it. */
 export function ReadingStep(props: StepProps & { item: ReadingQuestion }): ReactElement {
-  const { lesson, content, source, header, item, progress, submitAnswer, advance } = props;
+  const { lesson, content, source, header, item, progress, submitAnswer, advanceItem } = props;
   const { step, itemIndex } = progress;
   const { reading } = content;
   const answer = progress.answers[itemIndex];
@@ -75,7 +75,7 @@ export function ReadingStep(props: StepProps & { item: ReadingQuestion }): React
             isCorrect={answer === item.answer}
             itemIndex={itemIndex}
             solution={item.answer}
-            onContinue={advance}
+            onContinue={advanceItem}
           >
             <SpanishText text={item.answer} source={source} sentence="" variant="row" />
           </AnswerFeedback>
@@ -95,7 +95,6 @@ export function ReadingStep(props: StepProps & { item: ReadingQuestion }): React
             label={option}
             isSpanish
             state={getOptionState(option)}
-            isDisabled={answer !== undefined}
             onPress={() => submitAnswer(option)}
           >
             {answer === undefined ? undefined : (

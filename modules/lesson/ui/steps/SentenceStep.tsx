@@ -23,8 +23,8 @@ const MAX_TILE_COUNT_WITH_PHOTO = 9;
 const MIN_WINDOW_HEIGHT_WITH_PHOTO = 700;
 
 export function SentenceStep(props: StepProps & { item: SentenceItem }): ReactElement {
-  const { lesson, content, source, header, item, progress, updateDraft, submitAnswer, advance } =
-    props;
+  const { lesson, content, source, header, item } = props;
+  const { progress, updateDraft, submitAnswer, advanceItem } = props;
   const { step, itemIndex, answers, tileOrder } = progress;
   const answer = joinTiles(item, tileOrder);
   const isChecked = answers.length > itemIndex;
@@ -41,7 +41,7 @@ export function SentenceStep(props: StepProps & { item: SentenceItem }): ReactEl
       isCorrect={isCorrect}
       itemIndex={itemIndex}
       solution={item.sentence}
-      onContinue={advance}
+      onContinue={advanceItem}
     >
       {!isCorrect && <SpanishText text={item.sentence} source={source} variant="row" />}
       <GrammarTipCard tip={item.tip} />
