@@ -58,8 +58,8 @@ export function useReminderSchedule(): void {
   // Not an unmount clean-up: Android also unmounts the app when the learner leaves it with Back.
   useEffect(
     () =>
-      useSession.subscribe(({ status }) => {
-        if (status === 'signedOut') void push.cancelReminders();
+      useSession.subscribe(({ status }, previous) => {
+        if (status === 'signedOut' && previous.status === 'signedIn') void push.cancelReminders();
       }),
     [push],
   );
