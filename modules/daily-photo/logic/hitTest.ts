@@ -19,6 +19,12 @@ export function findObjectAt<Item extends Outlined>(
     .sort((first, second) => computeArea(first) - computeArea(second))[0];
 }
 
+/** Returns the polygon's highest vertex. A label above it leaves the object uncovered. */
+export function findTopVertex({ polygon }: Outlined): Position {
+  const [x, y] = polygon.reduce((top, vertex) => (vertex[1] < top[1] ? vertex : top));
+  return { x, y };
+}
+
 /** The shoelace formula. */
 function computeArea({ polygon }: Outlined): number {
   const doubledArea = polygon.reduce((sum, [x, y], index) => {

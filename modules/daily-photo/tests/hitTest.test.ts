@@ -1,4 +1,4 @@
-import { containsPosition, findObjectAt } from '../logic/hitTest';
+import { containsPosition, findObjectAt, findTopVertex } from '../logic/hitTest';
 
 function createOutline(points: string) {
   return { polygon: points.split(' ').map((point) => point.split(',').map(Number)) };
@@ -26,4 +26,14 @@ it('hits the larger polygon too where another overlaps it', () => {
 
 it('selects nothing outside every polygon', () => {
   expect(findObjectAt([BOTTLE], { x: 0.1, y: 0.1 })).toBeUndefined();
+});
+
+it('finds the highest vertex of a polygon', () => {
+  const polygon = [
+    [0.2, 0.8],
+    [0.5, 0.1],
+    [0.9, 0.7],
+  ];
+
+  expect(findTopVertex({ polygon })).toEqual({ x: 0.5, y: 0.1 });
 });

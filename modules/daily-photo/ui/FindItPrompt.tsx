@@ -37,7 +37,7 @@ export function FindItPrompt({ round, target, source, onNext }: FindItPromptProp
           text={headword}
           source={source}
           isTappable={isRoundSettled(round)}
-          variant="title"
+          variant="exercise"
           numberOfLines={2}
           adjustsFontSizeToFit
           style={styles.word}

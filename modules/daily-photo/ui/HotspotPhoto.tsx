@@ -89,7 +89,7 @@ function Overlay({
                 fill={colors.accent}
                 fillOpacity={0.3}
                 stroke={colors.photoLabel}
-                strokeWidth={3}
+                strokeWidth={2}
                 strokeLinejoin="round"
               />
             </Svg>
