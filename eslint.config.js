@@ -47,6 +47,14 @@ module.exports = defineConfig([
     ignores: ['**/tests/**'],
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      'no-restricted-imports': [
+        'error',
+        ...['zod', 'zod/mini', 'zod/v4', '@hookform/resolvers/zod'].map((name) => ({
+          name,
+          message:
+            'Use zod/v3. Metro does not tree-shake, and this entry point bundles every locale.',
+        })),
+      ],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',

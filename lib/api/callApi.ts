@@ -1,5 +1,5 @@
 import createClient, { type Client } from 'openapi-fetch';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { setServerReachable } from '@/lib/network/connectivity';
 

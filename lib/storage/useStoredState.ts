@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import type * as z from 'zod/mini';
+import type { z } from 'zod/v3';
 
 import { readStoredValue, writeStoredValue } from './accountStorage';
 
@@ -9,7 +9,7 @@ import { readStoredValue, writeStoredValue } from './accountStorage';
  */
 export function useStoredState<Value>(
   name: string,
-  schema: z.ZodMiniType<Value>,
+  schema: z.ZodType<Value>,
   initialValue: Value,
 ): [Value, (value: Value) => void] {
   const [value, setValue] = useState(() => {

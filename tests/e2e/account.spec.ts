@@ -6,11 +6,11 @@ import {
   fetchMe,
   fillCredentials,
   getField,
-  pressButton,
   signIn,
   waitForMail,
 } from './support/account';
 import { goOffline, goOnline, openApp } from './support/app';
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { createLearner } from './support/learners';
 

@@ -4,9 +4,10 @@ import { PAYWALL_COPY } from '@/modules/billing/logic/paywallCopy';
 
 import { goOffline, goOnline, openApp } from './support/app';
 import { sendChatMessages } from './support/chat';
+import { getButton, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { createLearner } from './support/learners';
-import { getButton, openLessonAtStep, pressButton, sendAnswer } from './support/lessons';
+import { openLessonAtStep, sendAnswer } from './support/lessons';
 import { dropPostResponses, holdPostRequests } from './support/requests';
 
 test('a message from Home gets a reply and a better way to say it', async ({ page }) => {

@@ -1,4 +1,5 @@
 import { goOffline } from './support/app';
+import { getButton, pressButton } from './support/controls';
 import {
   findEveryObject,
   getPromptedObject,
@@ -8,7 +9,7 @@ import {
 } from './support/dailyPhoto';
 import { expect, test } from './support/fixtures';
 import { createLearner } from './support/learners';
-import { describePhoto, getButton, pressButton } from './support/lessons';
+import { describePhoto } from './support/lessons';
 
 test('acceptance 8: finishing the Photo of the Day takes a streak of 4 to 5', async ({ page }) => {
   const learner = await createLearner({ streak: { current: 4, lastActiveDaysAgo: 1 } });

@@ -1,4 +1,5 @@
 import { getFakeCalls, goOffline, goOnline, openApp } from './support/app';
+import { getButton, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { createLearner } from './support/learners';
 import {
@@ -6,7 +7,6 @@ import {
   createLessonAtStep,
   describePhoto,
   dragTile,
-  getButton,
   getLesson,
   getLessonRow,
   getWord,
@@ -14,7 +14,6 @@ import {
   openLessonAtStep,
   playConversation,
   playExercises,
-  pressButton,
   sendAnswer,
   snapPhoto,
   tapTiles,

@@ -1,13 +1,8 @@
 import { goOffline, goOnline, openApp } from './support/app';
+import { getButton, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { createLearner } from './support/learners';
-import {
-  getButton,
-  LESSON_TASK_NAMES,
-  pressButton,
-  requestLesson,
-  snapPhoto,
-} from './support/lessons';
+import { LESSON_TASK_NAMES, requestLesson, snapPhoto } from './support/lessons';
 import { holdPostRequests } from './support/requests';
 
 const MODEL_SWITCH = { tag: '@model-switch' };

@@ -6,9 +6,9 @@ import {
   expectHome,
   fetchMe,
   fillCredentials,
-  pressButton,
 } from './support/account';
 import { getFakeCalls, goOffline, goOnline, openApp } from './support/app';
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { createLearner } from './support/learners';
 

@@ -2,8 +2,9 @@ import type { Page } from '@playwright/test';
 
 import { STORE_RECEIPT_KEY } from '@/dev/receiptKeys';
 
-import { expectHome, fetchMe, pressButton } from './support/account';
+import { expectHome, fetchMe } from './support/account';
 import { getFakeCalls, openApp } from './support/app';
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { createLearner } from './support/learners';
 

@@ -1,4 +1,5 @@
 import { getFakeCalls, openApp } from './support/app';
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { createLearner } from './support/learners';
 import {
@@ -6,7 +7,6 @@ import {
   fetchWordsByLemma,
   gradeFlashcard,
   matchPairs,
-  pressButton,
   saveDueWords,
   submitTypedAnswer,
 } from './support/practice';

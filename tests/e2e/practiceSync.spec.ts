@@ -1,15 +1,10 @@
 import { subDays } from 'date-fns/subDays';
 
 import { goOffline, goOnline, openApp } from './support/app';
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { createLearner, signInSeededLearner } from './support/learners';
-import {
-  buildNoun,
-  fetchWordsByLemma,
-  gradeFlashcard,
-  pressButton,
-  saveDueWords,
-} from './support/practice';
+import { buildNoun, fetchWordsByLemma, gradeFlashcard, saveDueWords } from './support/practice';
 
 const DAY_MS = 86_400_000;
 const CUP = buildNoun('la taza', 'cup');

@@ -1,5 +1,6 @@
-import { expectWelcome, fetchMe, pressButton } from './support/account';
+import { expectWelcome, fetchMe } from './support/account';
 import { getFakeCalls, goOffline, goOnline, openApp } from './support/app';
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { createLearner, type TestLearner } from './support/learners';
 

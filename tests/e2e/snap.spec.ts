@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { getFakeCalls, goOffline, goOnline, openApp } from './support/app';
+import { getButton, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { createLearner } from './support/learners';
-import { createLessonAtStep, getButton, getLesson, pressButton } from './support/lessons';
+import { createLessonAtStep, getLesson } from './support/lessons';
 import { BLANK_PNG, chooseFile, recordUploads, takeSamplePhoto } from './support/snap';
 
 /** Draws a 4000x3000 desk with a laptop and a mug, which is not one of the sample photos. */

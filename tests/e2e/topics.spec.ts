@@ -1,8 +1,9 @@
 import { fetchMe } from './support/account';
 import { getFakeCalls, goOffline, openApp } from './support/app';
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { createLearner } from './support/learners';
-import { getButton, openStory, openTopic, submitTopic } from './support/topics';
+import { openStory, openTopic, submitTopic } from './support/topics';
 
 test('acceptance 12: a premium learner creates "Cooking at home", which appears in Topics with content', async ({
   page,

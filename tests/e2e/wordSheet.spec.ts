@@ -1,7 +1,8 @@
 import { getFakeCalls, goOffline, openApp } from './support/app';
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { createLearner } from './support/learners';
-import { getWord, openLessonAtStep, pressButton } from './support/lessons';
+import { getWord, openLessonAtStep } from './support/lessons';
 import { fetchLemmas, saveFillerWords } from './support/words';
 
 test('acceptance 5: a word in gap fill shows its native meaning and plays at 0.6×', async ({

@@ -1,7 +1,8 @@
 import { goOffline, goOnline, openApp } from './support/app';
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { createLearner } from './support/learners';
-import { buildNoun, fetchWordsByLemma, pressButton, saveDueWords } from './support/practice';
+import { buildNoun, fetchWordsByLemma, saveDueWords } from './support/practice';
 import {
   fetchLemmas,
   getWordRow,

@@ -1,13 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import {
-  answerPlacement,
-  fetchMe,
-  fillCredentials,
-  getField,
-  pressButton,
-} from '@/tests/e2e/support/account';
+import { answerPlacement, fetchMe, fillCredentials, getField } from '@/tests/e2e/support/account';
 import { goOffline, openApp } from '@/tests/e2e/support/app';
+import { pressButton } from '@/tests/e2e/support/controls';
 import { expect, test } from '@/tests/e2e/support/fixtures';
 import { createLearner } from '@/tests/e2e/support/learners';
 

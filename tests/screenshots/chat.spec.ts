@@ -1,9 +1,10 @@
 import { goOffline, openApp } from '@/tests/e2e/support/app';
 import { sendChatMessages } from '@/tests/e2e/support/chat';
+import { getButton, pressButton } from '@/tests/e2e/support/controls';
 import { API_URL } from '@/tests/e2e/support/environment';
 import { expect, test } from '@/tests/e2e/support/fixtures';
 import { createLearner } from '@/tests/e2e/support/learners';
-import { getButton, openLessonAtStep, pressButton, sendAnswer } from '@/tests/e2e/support/lessons';
+import { openLessonAtStep, sendAnswer } from '@/tests/e2e/support/lessons';
 
 import { captureScreen } from './captureScreen';
 

@@ -1,4 +1,5 @@
 import { openApp } from '@/tests/e2e/support/app';
+import { getButton, pressButton } from '@/tests/e2e/support/controls';
 import {
   findEveryObject,
   getPromptedObject,
@@ -9,7 +10,7 @@ import {
 import { API_URL } from '@/tests/e2e/support/environment';
 import { expect, test } from '@/tests/e2e/support/fixtures';
 import { createLearner } from '@/tests/e2e/support/learners';
-import { describePhoto, getButton, pressButton } from '@/tests/e2e/support/lessons';
+import { describePhoto } from '@/tests/e2e/support/lessons';
 
 import { captureScreen } from './captureScreen';
 

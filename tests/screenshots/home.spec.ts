@@ -1,9 +1,10 @@
 import accounts from '@/dev/accounts.json';
 import { goOffline, openApp } from '@/tests/e2e/support/app';
+import { getButton, pressButton } from '@/tests/e2e/support/controls';
 import { API_URL } from '@/tests/e2e/support/environment';
 import { expect, test } from '@/tests/e2e/support/fixtures';
 import { createLearner, signInSeededLearner } from '@/tests/e2e/support/learners';
-import { createLessonAtStep, getButton, pressButton } from '@/tests/e2e/support/lessons';
+import { createLessonAtStep } from '@/tests/e2e/support/lessons';
 
 import { captureScreen } from './captureScreen';
 

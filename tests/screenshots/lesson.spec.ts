@@ -8,17 +8,17 @@ import {
   buildSentence,
   createLessonAtStep,
   describePhoto,
-  getButton,
   getLessonRow,
   LESSON_TASK_NAMES,
   openLessonAtStep,
   playConversation,
-  pressButton,
   requestLesson,
   sendAnswer,
   tapTiles,
 } from '../e2e/support/lessons';
 import { captureScreen } from './captureScreen';
+
+import { getButton, pressButton } from '@/tests/e2e/support/controls';
 
 test('building', { tag: '@model-switch' }, async ({ page, setModel }) => {
   const learner = await createLearner();

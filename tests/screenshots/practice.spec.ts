@@ -8,12 +8,13 @@ import {
   buildNoun,
   gradeFlashcard,
   matchPairs,
-  pressButton,
   readPhotoWords,
   saveDueWords,
   submitTypedAnswer,
 } from '../e2e/support/practice';
 import { captureScreen } from './captureScreen';
+
+import { pressButton } from '@/tests/e2e/support/controls';
 
 const PLAIN_WORDS = [
   buildNoun('el limón', 'lemon', { example: 'Corto un limón por la mitad.' }),

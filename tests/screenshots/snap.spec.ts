@@ -1,8 +1,8 @@
 import { goOffline, openApp } from '@/tests/e2e/support/app';
+import { getButton, pressButton } from '@/tests/e2e/support/controls';
 import { API_URL } from '@/tests/e2e/support/environment';
 import { expect, test } from '@/tests/e2e/support/fixtures';
 import { createLearner } from '@/tests/e2e/support/learners';
-import { getButton, pressButton } from '@/tests/e2e/support/lessons';
 import { BLANK_PNG, chooseFile, takeSamplePhoto } from '@/tests/e2e/support/snap';
 
 import { captureScreen } from './captureScreen';

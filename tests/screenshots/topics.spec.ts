@@ -1,8 +1,9 @@
 import { goOffline, openApp } from '@/tests/e2e/support/app';
+import { getButton } from '@/tests/e2e/support/controls';
 import { API_URL } from '@/tests/e2e/support/environment';
 import { expect, test } from '@/tests/e2e/support/fixtures';
 import { createLearner } from '@/tests/e2e/support/learners';
-import { getButton, openStory, openTopic, submitTopic } from '@/tests/e2e/support/topics';
+import { openStory, openTopic, submitTopic } from '@/tests/e2e/support/topics';
 
 import { captureScreen } from './captureScreen';
 

@@ -8,12 +8,13 @@ import { getWord, openLessonAtStep } from '../e2e/support/lessons';
 import {
   buildNoun,
   fetchWordsByLemma,
-  pressButton,
   readPhotoWords,
   saveDueWords,
 } from '../e2e/support/practice';
 import { lookUpWord, saveFillerWords, swipeRowLeft } from '../e2e/support/words';
 import { captureScreen } from './captureScreen';
+
+import { pressButton } from '@/tests/e2e/support/controls';
 
 const SCHEDULES = {
   taza: { box: 4, dayCount: 6 },

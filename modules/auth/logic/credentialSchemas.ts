@@ -1,23 +1,20 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 
-const email = z.pipe(
-  z.string().check(z.trim(), z.toLowerCase(), z.minLength(1, 'Enter your email.')),
-  z.email({
-    pattern: /^[^\s@]+@[^\s@]+\.[^\s@.]+$/u,
-    error: 'Enter an email like name@example.com.',
-  }),
-);
+const email = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .min(1, 'Enter your email.')
+  .regex(/^[^\s@]+@[^\s@]+\.[^\s@.]+$/u, 'Enter an email like name@example.com.');
 
-function createPasswordSchema(minLength: number, tooShortMessage: string): z.ZodMiniString<string> {
+function createPasswordSchema(minLength: number, tooShortMessage: string): z.ZodString {
   return z
     .string()
-    .check(
-      z.minLength(minLength, tooShortMessage),
-      z.maxLength(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters.`),
-    );
+    .min(minLength, tooShortMessage)
+    .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters.`);
 }
 
 const newPassword = createPasswordSchema(
@@ -35,9 +32,9 @@ export const signInSchema = z.object({
 export const resetCodeRequestSchema = z.object({ email });
 
 export const passwordResetSchema = z.object({
-  code: z.string().check(
-    z.overwrite((code) => code.replace(/\s/g, '')),
-    z.regex(/^\d{6}$/, 'Enter the 6 digits from the email.'),
-  ),
+  code: z
+    .string()
+    .transform((code) => code.replace(/\s/g, ''))
+    .pipe(z.string().regex(/^\d{6}$/, 'Enter the 6 digits from the email.')),
   password: newPassword,
 });

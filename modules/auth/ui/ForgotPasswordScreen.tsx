@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
@@ -11,7 +11,10 @@ import { EmailField } from './credentialFields';
 export function ForgotPasswordScreen(): ReactElement {
   const { email = '' } = useLocalSearchParams<{ email?: string }>();
   const sendCode = useSendResetCode();
-  const form = useForm({ resolver: zodResolver(resetCodeRequestSchema), defaultValues: { email } });
+  const form = useForm({
+    resolver: standardSchemaResolver(resetCodeRequestSchema),
+    defaultValues: { email },
+  });
   const submit = form.handleSubmit((request) => {
     if (sendCode.isPending) return;
     sendCode.mutate(request, {

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
@@ -21,7 +21,7 @@ export function ResetPasswordScreen(): ReactElement {
   const resetPassword = useResetPassword();
   const sendCode = useSendResetCode();
   const form = useForm({
-    resolver: zodResolver(passwordResetSchema),
+    resolver: standardSchemaResolver(passwordResetSchema),
     defaultValues: { code: '', password: '' },
   });
 

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
@@ -14,7 +14,7 @@ export function SignInScreen(): ReactElement {
   const { email = '' } = useLocalSearchParams<{ email?: string }>();
   const signIn = useSignIn();
   const form = useForm({
-    resolver: zodResolver(signInSchema),
+    resolver: standardSchemaResolver(signInSchema),
     defaultValues: { email, password: '' },
   });
   const submit = form.handleSubmit((credentials) => {

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
@@ -16,7 +16,7 @@ const EMAIL_TAKEN_STATUS = 409;
 export function SignUpScreen(): ReactElement {
   const signUp = useSignUp();
   const form = useForm({
-    resolver: zodResolver(signUpSchema),
+    resolver: standardSchemaResolver(signUpSchema),
     defaultValues: { email: '', password: '' },
   });
 

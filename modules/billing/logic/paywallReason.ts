@@ -1,9 +1,8 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 /** Parses the route's `reason` parameter. A missing or unknown value is a plain upgrade. */
-export const paywallReasonSchema = z.catch(
-  z.enum(['lesson', 'words', 'mode', 'topic', 'chat', 'upgrade']),
-  'upgrade',
-);
+export const paywallReasonSchema = z
+  .enum(['lesson', 'words', 'mode', 'topic', 'chat', 'upgrade'])
+  .catch('upgrade');
 
 export type PaywallReason = z.infer<typeof paywallReasonSchema>;

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { DailyPhotoDetail } from '@/lib/api/schema';
 import { readStoredValue } from '@/lib/storage/accountStorage';

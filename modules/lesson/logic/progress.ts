@@ -1,18 +1,18 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { LessonContent, LessonDetail } from '@/lib/api/schema';
 
 import { CONVERSATION_STEP, DESCRIBE_STEP, STEP_COUNT } from './steps';
 
 export const progressSchema = z.object({
-  step: z.int(),
-  itemIndex: z.int(),
+  step: z.number().int(),
+  itemIndex: z.number().int(),
   /** The checked answers of `step`. The current item shows its feedback once it has one. */
   answers: z.array(z.string()),
   /** The current gap's typed text or selected option. */
   gapDraft: z.string(),
   /** The indexes of the current sentence's placed tiles. */
-  tileOrder: z.array(z.int()),
+  tileOrder: z.array(z.number().int()),
 });
 
 /** The learner's position in a lesson, as stored on the phone. */

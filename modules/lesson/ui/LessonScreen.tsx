@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useMemo, useState } from 'react';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { ErrorView } from '@/components/ErrorView';
 import { Screen } from '@/components/Screen';

@@ -1,6 +1,6 @@
 import { getLocales } from 'expo-localization';
 import { createContext, use } from 'react';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { useStoredState } from '@/lib/storage/useStoredState';
 

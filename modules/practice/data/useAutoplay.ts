@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { useStoredState } from '@/lib/storage/useStoredState';
 import { useSpeech } from '@/modules/vocabulary/data/useSpeech';

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { WORD_FILTERS } from '@/modules/vocabulary/logic/filterWords';
 
@@ -6,10 +6,10 @@ import { PRACTICE_MODES, type PracticeMode } from './exercise';
 import type { PracticeScope } from './selectWords';
 
 const paramsSchema = z.object({
-  mode: z.catch(z.enum(PRACTICE_MODES), 'flashcards'),
-  filter: z.catch(z.enum(WORD_FILTERS), 'all'),
-  query: z.catch(z.string(), ''),
-  wordIds: z.catch(z.string(), ''),
+  mode: z.enum(PRACTICE_MODES).catch('flashcards'),
+  filter: z.enum(WORD_FILTERS).catch('all'),
+  query: z.string().catch(''),
+  wordIds: z.string().catch(''),
 });
 
 /** Reads the practice routes' parameters. A missing or invalid one takes its default. */

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 const MIN_TITLE_LENGTH = 3;
 export const MAX_TITLE_LENGTH = 40;

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { useSyncExternalStore } from 'react';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import {
   readStoredValue,

@@ -1,13 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 
+import { pressButton } from './controls';
 import { callDevApi, type TestLearner } from './learners';
 
 export function createEmail() {
   return `${crypto.randomUUID()}@example.com`;
-}
-
-export async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name, exact: true }).click();
 }
 
 /** Earlier screens of a stack stay mounted, so fields are found by role, which skips hidden ones. */

@@ -3,9 +3,10 @@ import { expect, type Page } from '@playwright/test';
 import type { DailyObject, DailyPhotoDetail, Position } from '@/lib/api/schema';
 
 import { openApp } from './app';
+import { pressButton } from './controls';
 import { API_URL } from './environment';
 import type { TestLearner } from './learners';
-import { getLesson, pressButton, requestLesson } from './lessons';
+import { getLesson, requestLesson } from './lessons';
 
 export async function openDailyPhoto(page: Page, learner: TestLearner): Promise<DailyPhotoDetail> {
   await openApp(page, { learner });

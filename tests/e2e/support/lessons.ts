@@ -6,6 +6,7 @@ import { expect, type Page } from '@playwright/test';
 import type { LessonDetail, SentenceItem } from '@/lib/api/schema';
 
 import { openApp } from './app';
+import { getButton, pressButton } from './controls';
 import type { TestLearner } from './learners';
 
 /** The model tasks that write a lesson, as opposed to the one that analyses its photo. */
@@ -64,14 +65,6 @@ export async function openLessonAtStep(
   await openApp(page, { learner, path: `/lesson/${lesson.id}`, switches });
   if (step === 1) await pressButton(page, 'Start lesson');
   return lesson;
-}
-
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-export function pressButton(page: Page, name: string | RegExp) {
-  return getButton(page, name).click();
 }
 
 export function getLessonRow(page: Page, title: string) {

@@ -5,6 +5,7 @@ import { subDays } from 'date-fns/subDays';
 
 import { deriveWordId } from '@/modules/vocabulary/logic/wordId';
 
+import { pressButton } from './controls';
 import type { TestLearner } from './learners';
 
 const GENDERS = { el: 'masculine', la: 'feminine' };
@@ -45,10 +46,6 @@ export async function readPhotoWords(learner: TestLearner, fileName: string) {
 export async function fetchWordsByLemma(learner: TestLearner) {
   const { data } = await learner.api.GET('/words');
   return Object.fromEntries(data.items.map((word) => [word.lemma, word]));
-}
-
-export async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name, exact: true }).click();
 }
 
 export async function gradeFlashcard(page: Page, grade: 'I knew it' | 'Not yet') {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { pressButton } from './lessons';
+import { pressButton } from './controls';
 
 /** A 1x1 white PNG, in which the sample tutor finds no objects. */
 export const BLANK_PNG = Buffer.from(

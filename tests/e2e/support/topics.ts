@@ -1,8 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
+import { getButton } from './controls';
 
 /** Opens a topic from the Topics tab, and waits for its content. */
 export async function openTopic(page: Page, title: string) {

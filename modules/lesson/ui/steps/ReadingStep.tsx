@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
