@@ -139,7 +139,7 @@ test('Finish saves the new words and opens practice for them', async ({ page }) 
   const lesson = await openLessonAtStep(page, learner, 5);
   await playConversation(page, lesson);
 
-  await pressButton(page, 'Save all and practise');
+  await pressButton(page, 'Practise these words');
 
   await expect(page).toHaveURL(/\/practice\?wordIds=/);
   await expect

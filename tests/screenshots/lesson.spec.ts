@@ -149,7 +149,7 @@ test('finish', async ({ page }) => {
   await expect(page.getByText('5 day streak').first()).toBeVisible();
   await captureScreen(page, 'lesson-finish');
 
-  await getButton(page, 'Save all and practise').scrollIntoViewIfNeeded();
+  await getButton(page, 'Practise these words').scrollIntoViewIfNeeded();
   await captureScreen(page, 'lesson-finish-words');
 });
 

@@ -85,7 +85,11 @@ export const INTEREST_OPTIONS: Record<Interest, IconOption> = {
   fashion: { label: 'Fashion', icon: 'shirt', tone: 'danger' },
 };
 
-export const LANGUAGES = Object.keys(LANGUAGE_OPTIONS) as NativeLanguage[];
-export const LEVELS = Object.keys(LEVEL_OPTIONS) as Level[];
-export const GOALS = Object.keys(GOAL_OPTIONS) as Goal[];
-export const INTERESTS = Object.keys(INTEREST_OPTIONS) as Interest[];
+function listOptionIds<Id extends string>(options: Record<Id, unknown>): [Id, ...Id[]] {
+  return Object.keys(options) as [Id, ...Id[]];
+}
+
+export const LANGUAGES = listOptionIds(LANGUAGE_OPTIONS);
+export const LEVELS = listOptionIds(LEVEL_OPTIONS);
+export const GOALS = listOptionIds(GOAL_OPTIONS);
+export const INTERESTS = listOptionIds(INTEREST_OPTIONS);

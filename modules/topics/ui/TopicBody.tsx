@@ -6,13 +6,13 @@ import { AppText } from '@/components/AppText';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { spacing } from '@/constants/theme';
 import type { TopicContent, TopicDetail } from '@/lib/api/schema';
+import { SaveAndPracticeButton } from '@/modules/practice/ui/SaveAndPracticeButton';
 import { usePrefetchMeanings } from '@/modules/vocabulary/data/usePrefetchMeanings';
 import { SpanishText } from '@/modules/vocabulary/ui/SpanishText';
 import { WordSenseList } from '@/modules/vocabulary/ui/WordSenseList';
 
 import { getTopicSource } from '../logic/topicSource';
 import { PhraseList } from './PhraseList';
-import { PractiseWordsButton } from './PractiseWordsButton';
 import { StoryList } from './StoryList';
 import { TopicHero } from './TopicHero';
 
@@ -60,7 +60,7 @@ export function TopicBody({ topic, content, scrollView }: TopicBodyProps): React
       </View>
       {section === 'words' && (
         <>
-          <PractiseWordsButton words={content.words} source={source} />
+          <SaveAndPracticeButton words={content.words} source={source} />
           <WordSenseList senses={content.words} source={source} />
         </>
       )}

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
 
 import { expect, type Page } from '@playwright/test';
 
@@ -8,6 +7,7 @@ import type { LessonDetail, SentenceItem } from '@/lib/api/schema';
 import { openApp } from './app';
 import { getButton, pressButton } from './controls';
 import type { TestLearner } from './learners';
+import { uploadSamplePhoto } from './photos';
 
 /** The model tasks that write a lesson, as opposed to the one that analyses its photo. */
 export const LESSON_TASK_NAMES = ['GapFillOutput', 'ReadingOutput', 'SpeakingOutput'];
@@ -18,9 +18,7 @@ export async function getLesson(learner: TestLearner, id: string): Promise<Lesso
 
 /** Uploads a photo from dev/photos and returns the id of a lesson that is still generating. */
 export async function requestLesson(learner: TestLearner, fileName = 'cafe-espresso.jpg') {
-  const formData = new FormData();
-  formData.append('file', new Blob([await readFile(`dev/photos/${fileName}`)]), fileName);
-  const { data: photo } = await learner.api.POST('/photos', { body: formData });
+  const photo = await uploadSamplePhoto(learner, fileName);
   const id = randomUUID();
   await learner.api.POST('/lessons', { body: { id, photoId: photo.id } });
   return id;

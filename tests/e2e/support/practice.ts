@@ -1,5 +1,3 @@
-import { readFile } from 'node:fs/promises';
-
 import { expect, type Page } from '@playwright/test';
 import { subDays } from 'date-fns/subDays';
 
@@ -7,6 +5,7 @@ import { deriveWordId } from '@/modules/vocabulary/logic/wordId';
 
 import { pressButton } from './controls';
 import type { TestLearner } from './learners';
+import { uploadSamplePhoto } from './photos';
 
 const GENDERS = { el: 'masculine', la: 'feminine' };
 
@@ -37,9 +36,7 @@ export async function saveDueWords(learner: TestLearner, words) {
 
 /** Uploads a photo from dev/photos and returns its objects as words to save. */
 export async function readPhotoWords(learner: TestLearner, fileName: string) {
-  const formData = new FormData();
-  formData.append('file', new Blob([await readFile(`dev/photos/${fileName}`)]), fileName);
-  const { data: photo } = await learner.api.POST('/photos', { body: formData });
+  const photo = await uploadSamplePhoto(learner, fileName);
   return photo.analysis.objects.map((object) => ({ ...object, photoId: photo.id }));
 }
 

@@ -5,23 +5,23 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { ErrorNotice } from '@/components/Notice';
 import { spacing } from '@/constants/theme';
-import type { TopicWord } from '@/lib/api/schema';
 import { formatCount } from '@/lib/text/formatCount';
 import { useMe } from '@/modules/auth/data/learner';
 import { openPaywall } from '@/modules/billing/ui/openPaywall';
-import { openPractice } from '@/modules/practice/ui/openPractice';
 import { useSavedWords } from '@/modules/vocabulary/data/useSavedWords';
 import { useSaveWord } from '@/modules/vocabulary/data/useSaveWord';
-import type { WordSource } from '@/modules/vocabulary/logic/wordSource';
+import type { SourceWord, WordSource } from '@/modules/vocabulary/logic/wordSource';
 
 import { planPractice, type PracticePlan } from '../logic/practicePlan';
+import { openPractice } from './openPractice';
 
-interface PractiseWordsButtonProps {
-  words: TopicWord[];
+interface SaveAndPracticeButtonProps {
+  words: readonly SourceWord[];
   source: WordSource;
 }
 
-export function PractiseWordsButton({ words, source }: PractiseWordsButtonProps): ReactElement {
+/** Saves as many of `words` as the learner's limit allows, then opens practice on them. */
+export function SaveAndPracticeButton({ words, source }: SaveAndPracticeButtonProps): ReactElement {
   const me = useMe();
   const { words: savedWords, error, refetch } = useSavedWords();
   const saveWord = useSaveWord();

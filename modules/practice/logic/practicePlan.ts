@@ -1,9 +1,10 @@
-import type { Me, TopicWord } from '@/lib/api/schema';
+import type { Me } from '@/lib/api/schema';
 import { deriveWordId } from '@/modules/vocabulary/logic/wordId';
+import type { SourceWord } from '@/modules/vocabulary/logic/wordSource';
 
 export interface PracticePlan {
-  wordsToSave: TopicWord[];
-  /** The topic's words that are saved already, and `wordsToSave`. */
+  wordsToSave: SourceWord[];
+  /** The words that are saved already, and `wordsToSave`. */
   wordIds: string[];
   /** Words that are neither saved nor fit under the limit. */
   skippedCount: number;
@@ -11,7 +12,7 @@ export interface PracticePlan {
 
 /** Selects the first unsaved `words` that fit under the learner's saved word limit. */
 export function planPractice(
-  words: readonly TopicWord[],
+  words: readonly SourceWord[],
   savedWordIds: ReadonlySet<string>,
   { userId, quota }: Pick<Me, 'userId' | 'quota'>,
 ): PracticePlan {
