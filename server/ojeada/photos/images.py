@@ -5,6 +5,7 @@ import io
 import struct
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
+from functools import lru_cache
 
 from PIL import Image, ImageCms, ImageOps, UnidentifiedImageError
 
@@ -88,15 +89,20 @@ def _flatten_image(image: Image.Image) -> Image.Image:
 
 
 def _convert_to_srgb(image: Image.Image, icc_profile: bytes | None) -> Image.Image:
-    if icc_profile:
-        try:
-            profile = ImageCms.getOpenProfile(io.BytesIO(icc_profile))
-            if not ImageCms.getProfileDescription(profile).startswith("sRGB"):
-                converted = ImageCms.profileToProfile(
-                    image, profile, _SRGB_PROFILE, outputMode="RGB"
-                )
-                image = converted or image
-        except ImageCms.PyCMSError:
-            # Viewers ignore a damaged or mismatched profile too, so this is what the learner saw.
-            pass
+    if icc_profile and (transform := _build_srgb_transform(icc_profile, image.mode)):
+        return transform.apply(image)
     return image if image.mode == "RGB" else image.convert("RGB")
+
+
+# Building a transform takes longer than applying it, and cameras use few distinct profiles.
+@lru_cache(maxsize=8)
+def _build_srgb_transform(icc_profile: bytes, mode: str) -> ImageCms.ImageCmsTransform | None:
+    """Return None if `icc_profile` is already sRGB, is damaged or does not match `mode`."""
+    try:
+        profile = ImageCms.getOpenProfile(io.BytesIO(icc_profile))
+        if ImageCms.getProfileDescription(profile).startswith("sRGB"):
+            return None
+        return ImageCms.buildTransform(profile, _SRGB_PROFILE, mode, "RGB")
+    except ImageCms.PyCMSError:
+        # Viewers ignore such a profile too, so the unconverted image is what the learner saw.
+        return None
