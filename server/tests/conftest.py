@@ -9,11 +9,14 @@ from dev.databases import create_temporary_database, require_temporary_database
 from dev.fake_mail import FileMailSender
 from dev.fake_model.application import FakeModel
 from dev.settings import FAKE_MODEL_BASE_URL
+from ojeada.accounts.passwords import password_context
 from ojeada.database import migrate_database
 from ojeada.settings import DatabaseSettings, Settings, load_settings
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
+# Nearly every test creates a learner, so the tests use the cheapest Argon2 parameters.
+password_context.update(argon2__memory_cost=8, argon2__rounds=1)
 
 
 @pytest.fixture(scope="session")

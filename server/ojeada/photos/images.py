@@ -94,7 +94,7 @@ def _convert_to_srgb(image: Image.Image, icc_profile: bytes | None) -> Image.Ima
     return image if image.mode == "RGB" else image.convert("RGB")
 
 
-# Building a transform takes longer than applying it, and cameras use few distinct profiles.
+# Building a transform takes several milliseconds, and cameras use few distinct profiles.
 @lru_cache(maxsize=8)
 def _build_srgb_transform(icc_profile: bytes, mode: str) -> ImageCms.ImageCmsTransform | None:
     """Return None if `icc_profile` is already sRGB, is damaged or does not match `mode`."""
