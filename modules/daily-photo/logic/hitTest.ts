@@ -2,6 +2,9 @@ import isPointInPolygon from 'point-in-polygon';
 
 import type { DailyObject, Position } from '@/lib/api/schema';
 
+/** As a fraction of the photo's height. */
+const MIN_LABEL_CLEARANCE = 0.1;
+
 type Outlined = Pick<DailyObject, 'polygon'>;
 
 /** `position` and the polygon are in 0-1 photo coordinates. */
@@ -19,10 +22,16 @@ export function findObjectAt<Item extends Outlined>(
     .sort((first, second) => computeArea(first) - computeArea(second))[0];
 }
 
-/** Returns the polygon's highest vertex. A label above it leaves the object uncovered. */
-export function findTopVertex({ polygon }: Outlined): Position {
+/**
+ * Returns the polygon's highest vertex, so that a label above it leaves the object uncovered.
+ * Where no label fits above that vertex, returns the object's own `position`.
+ */
+export function findLabelAnchor({
+  polygon,
+  position,
+}: Outlined & { position: Position }): Position {
   const [x, y] = polygon.reduce((top, vertex) => (vertex[1] < top[1] ? vertex : top));
-  return { x, y };
+  return y < MIN_LABEL_CLEARANCE ? position : { x, y };
 }
 
 /** The shoelace formula. */

@@ -1,4 +1,4 @@
-import { containsPosition, findObjectAt, findTopVertex } from '../logic/hitTest';
+import { containsPosition, findObjectAt, findLabelAnchor } from '../logic/hitTest';
 
 function createOutline(points: string) {
   return { polygon: points.split(' ').map((point) => point.split(',').map(Number)) };
@@ -28,12 +28,18 @@ it('selects nothing outside every polygon', () => {
   expect(findObjectAt([BOTTLE], { x: 0.1, y: 0.1 })).toBeUndefined();
 });
 
-it('finds the highest vertex of a polygon', () => {
+it('anchors a label at the highest vertex of a polygon', () => {
   const polygon = [
     [0.2, 0.8],
     [0.5, 0.1],
     [0.9, 0.7],
   ];
 
-  expect(findTopVertex({ polygon })).toEqual({ x: 0.5, y: 0.1 });
+  expect(findLabelAnchor({ polygon })).toEqual({ x: 0.5, y: 0.1 });
+});
+
+it('anchors a label inside an object that touches the top of the photo', () => {
+  const position = { x: 0.5, y: 0.2 };
+
+  expect(findLabelAnchor({ ...ARCH, position })).toBe(position);
 });

@@ -18,7 +18,7 @@ import {
   recordTry,
   startNextRound,
 } from '../logic/findIt';
-import { containsPosition, findObjectAt, findTopVertex } from '../logic/hitTest';
+import { containsPosition, findObjectAt, findLabelAnchor } from '../logic/hitTest';
 import { FindItPrompt } from './FindItPrompt';
 import { HotspotPhoto } from './HotspotPhoto';
 import { StageCaption, type StageProps } from './StageCaption';
@@ -76,7 +76,7 @@ export function FindItRoundView({
   }
 
   const targetMarker = {
-    position: findTopVertex(target),
+    position: findLabelAnchor(target),
     label: headword,
     isSelected: true,
     onPress: () => openWordSheet({ sense: target, source }),
